@@ -1,0 +1,27 @@
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+
+from accounts.models import User, UserSession
+from accounts.tokens import find_session
+
+
+class AuthenticatedRequest(Request):
+    """The type of a request that has passed `SessionTokenAuthentication`."""
+
+    user: User
+    auth: UserSession
+
+
+class SessionTokenAuthentication(BaseAuthentication):
+    def authenticate(self, request: Request) -> tuple[User, UserSession] | None:
+        scheme, _, encoded_token = request.headers.get("Authorization", "").partition(" ")
+        if scheme.lower() != "bearer":
+            return None
+        session = find_session(encoded_token)
+        if session is None:
+            raise AuthenticationFailed("The token is invalid or has expired.", "session_expired")
+        return session.user, session
+
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"

@@ -1,0 +1,68 @@
+import uuid
+
+from cryptography.fernet import Fernet
+from django.conf import settings
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+from django.utils import timezone
+
+
+class Tenant(models.Model):
+    """An ERP installation that this server may call."""
+
+    host = models.CharField(max_length=260, unique=True)
+    connector = models.CharField(max_length=32)
+    options = models.JSONField(default=dict)
+
+    def __str__(self) -> str:
+        return self.host
+
+
+class User(AbstractBaseUser):
+    """The copy of an ERP user. The ERP checks the password, so none is stored."""
+
+    password = None  # type: ignore[assignment]
+    tenant = models.ForeignKey(Tenant, models.PROTECT, related_name="users")
+    erp_id = models.CharField(max_length=64)
+    display_name = models.TextField()
+    email = models.TextField(blank=True)
+    language = models.CharField(max_length=16)
+    is_lead = models.BooleanField(default=False)
+    warehouses = models.ManyToManyField("inventory.Warehouse", related_name="users")
+
+    USERNAME_FIELD = "id"
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["tenant", "erp_id"], name="unique_user")]
+
+    def __str__(self) -> str:
+        return self.display_name
+
+
+class UserSessionQuerySet(models.QuerySet["UserSession"]):
+    def filter_active(self) -> "UserSessionQuerySet":
+        return self.filter(expires_at__gt=timezone.now())
+
+
+class UserSession(models.Model):
+    """One sign-in. Deleting the row invalidates its bearer token."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    encrypted_erp_token = models.TextField()
+    created_at = models.DateTimeField(default=timezone.now)
+    expires_at = models.DateTimeField(db_index=True)
+    permissions_read_at = models.DateTimeField(default=timezone.now)
+
+    objects = UserSessionQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+    @property
+    def erp_token(self) -> str:
+        return Fernet(settings.ERP_TOKEN_KEY).decrypt(self.encrypted_erp_token).decode()
+
+    @erp_token.setter
+    def erp_token(self, token: str) -> None:
+        self.encrypted_erp_token = Fernet(settings.ERP_TOKEN_KEY).encrypt(token.encode()).decode()

@@ -1,0 +1,13 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("accounts.urls")),
+    path("", include("inventory.urls")),
+    path("", include("bookings.urls")),
+    path("", include("messaging.urls")),
+    path("", include("stocktakes.urls")),
+]
+
+handler400 = "core.error_handlers.handle_bad_request"
+handler404 = "core.error_handlers.handle_not_found"
+handler500 = "core.error_handlers.handle_server_error"

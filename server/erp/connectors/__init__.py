@@ -1,0 +1,3 @@
+from erp.connector import ErpConnector
+
+CONNECTOR_CLASSES: dict[str, type[ErpConnector]] = {}
