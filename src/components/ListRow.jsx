@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import { createStyleHook, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Returns the `isFirst` and `isLast` props of the row at `index`. */
+export function getRowPosition(index, rowCount) {
+  return { isFirst: index === 0, isLast: index === rowCount - 1 };
+}
+
+/**
+ * One row of a card. Each row draws its part of the card, so that a long list can be virtualized.
+ * `children` appear below the title and the subtitle.
+ */
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron = false,
+  isFirst = false,
+  isLast = false,
+  onPress,
+  style,
+  children,
+  ...containerProps
+}) {
+  const styles = useStyles();
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      onPress={onPress}
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        style,
+      ]}
+      {...containerProps}
+    >
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyBold" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </Container>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainControl,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,101 @@
+import { Animated, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
+import { useLayout } from '../hooks/useLayout';
+import { createStyleHook, radii, sizes, spacing } from '../theme';
+import { ButtonRow } from './ButtonRow';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE_RANGE = { inputRange: [0, 1], outputRange: [64, 0] };
+
+/**
+ * A bottom sheet, centered on tablets. Pass it to the `sheet` prop of `Screen`.
+ * Its content scrolls, while `secondaryAction` and `primaryAction` stay in view.
+ */
+export function Sheet({
+  title,
+  label = title,
+  text,
+  icon,
+  tone,
+  secondaryAction,
+  primaryAction,
+  isFullScreen = false,
+  children,
+  ...overlayProps
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isHandheld, isTablet } = useLayout();
+  const translateY = useEntranceAnimation().interpolate(SLIDE_RANGE);
+  const padding = isHandheld ? spacing.md : spacing.lg;
+
+  return (
+    <Overlay
+      label={label}
+      style={[
+        styles.overlay,
+        isTablet && styles.centeredOverlay,
+        { paddingTop: insets.top },
+      ]}
+      {...overlayProps}
+    >
+      <Animated.View
+        style={[
+          styles.sheet,
+          isTablet ? styles.centeredSheet : { paddingBottom: insets.bottom },
+          isFullScreen && styles.fullScreenSheet,
+          { transform: [{ translateY }] },
+        ]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={[styles.content, { padding }]}
+        >
+          {icon && !isHandheld && <IconTile icon={icon} tone={tone} />}
+          {title && (
+            <Text role="heading" variant="sheetTitle">
+              {title}
+            </Text>
+          )}
+          {text && <Text color="textSecondary">{text}</Text>}
+          {children}
+        </ScrollView>
+        <ButtonRow
+          style={{ paddingHorizontal: padding, paddingBottom: padding }}
+        >
+          {secondaryAction}
+          {primaryAction}
+        </ButtonRow>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  overlay: { alignItems: 'center', justifyContent: 'flex-end' },
+  centeredOverlay: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.formWidth,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  centeredSheet: {
+    margin: spacing.xl,
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  fullScreenSheet: {
+    flexGrow: 1,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+  content: { gap: spacing.md },
+}));

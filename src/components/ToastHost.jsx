@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useSelector } from 'react-redux';
+
+import { selectToast } from '../store/feedback/selectors';
+import {
+  createStyleHook,
+  getContainerColor,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  useColors,
+} from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TONE_ICONS = {
+  info: 'information',
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+function ToastCard({ tone, icon = TONE_ICONS[tone], text, detail, onPress }) {
+  const styles = useStyles();
+  const backgroundColor = getContainerColor(useColors(), tone);
+
+  return (
+    <Touchable
+      role="alert"
+      onPress={onPress}
+      style={[styles.toast, { backgroundColor }]}
+    >
+      <Icon name={icon} color={tone} />
+      <View style={styles.texts}>
+        <Text variant="label" color={tone} numberOfLines={3}>
+          {text}
+        </Text>
+        {detail && (
+          <Text variant="secondary" numberOfLines={3}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const TOAST_CONFIG = {
+  card: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+};
+
+/** Shows the store's latest toast over the header, where it covers no count and no main action. */
+export function ToastHost() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const toast = useSelector(selectToast);
+
+  const presentToast = useEffectEvent(
+    ({ textKey, values, routeName, ...cardProps }) => {
+      const text = t(textKey, values);
+      function handlePress() {
+        Toast.hide();
+        if (routeName) {
+          navigation.navigate(routeName);
+        }
+      }
+      Toast.show({ props: { ...cardProps, text, onPress: handlePress } });
+      AccessibilityInfo.announceForAccessibility(
+        [text, cardProps.detail].join(' ').trim(),
+      );
+    },
+  );
+
+  useEffect(() => {
+    if (toast) {
+      presentToast(toast);
+    }
+  }, [toast]);
+
+  return (
+    <Toast
+      type="card"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.xs}
+    />
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '94%',
+    maxWidth: sizes.formWidth,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,31 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { sizes } from '../theme';
+
+/** The base of every control: a role, a target for gloved hands and visible press feedback. */
+export function Touchable({
+  role = 'button',
+  disabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const FormattersContext = createContext(null);
+
+/** @returns {ReturnType<typeof import('../i18n/createFormatters').createFormatters>} */
+export function useFormatters() {
+  return useContext(FormattersContext);
+}

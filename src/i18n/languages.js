@@ -1,0 +1,23 @@
+export const DEFAULT_LANGUAGE = 'en';
+
+/** Each supported language's name for itself, by ISO 639-1 code. */
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  de: 'Deutsch',
+  es: 'Español',
+  fr: 'Français',
+  pl: 'Polski',
+  ro: 'Română',
+};
+
+export function getLanguageCode(locale) {
+  return locale.split('-')[0];
+}
+
+/** Returns the first supported language of the device's `locales`. */
+export function findDefaultLanguage(locales) {
+  return (
+    locales.map(getLanguageCode).find(code => code in LANGUAGE_NAMES) ??
+    DEFAULT_LANGUAGE
+  );
+}

@@ -1,0 +1,3 @@
+export function ScannerProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,2 @@
+export function useScanner() {}
+export function usePromptScanner() {}

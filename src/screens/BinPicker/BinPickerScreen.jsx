@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function BinPickerScreen() {
+  return <Screen title="BinPicker" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function MoveStockScreen() {
+  return <Screen title="MoveStock" />;
+}

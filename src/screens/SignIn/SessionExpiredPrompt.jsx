@@ -1,0 +1,3 @@
+export function SessionExpiredPrompt() {
+  return null;
+}

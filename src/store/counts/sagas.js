@@ -1,0 +1,2 @@
+export function* watchCounts() {}
+export function* restoreCounts() {}

@@ -1,0 +1,1 @@
+export const countsReducer = (state = {}) => state;

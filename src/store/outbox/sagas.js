@@ -1,0 +1,2 @@
+export function* watchOutbox() {}
+export function* restoreBookings() {}

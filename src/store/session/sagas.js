@@ -1,0 +1,70 @@
+import { call, put, select, takeEvery, takeLeading } from 'redux-saga/effects';
+
+import { serializeError } from '../../api/ApiError';
+import { postLogin, postLogout } from '../../api/auth';
+import { normalizeTenantHost } from '../../domain/tenantHost';
+import { callApi, getServices } from '../effects';
+import { reportError } from '../feedback/sagas';
+import { selectToken } from './selectors';
+import {
+  endSession,
+  failSignIn,
+  resumeSession,
+  signIn,
+  signOut,
+  startSession,
+} from './slice';
+
+export function* restoreSession() {
+  const { secureStorage } = yield getServices();
+  const json = yield call([secureStorage, 'readSecret']);
+  yield put(resumeSession(JSON.parse(json)));
+}
+
+function* saveSession(session) {
+  const { secureStorage } = yield getServices();
+  try {
+    yield session
+      ? call([secureStorage, 'writeSecret'], JSON.stringify(session))
+      : call([secureStorage, 'clearSecret']);
+  } catch {
+    yield call(reportError, 'errors.storage_write_failed');
+  }
+}
+
+function* handleSignIn({ payload: credentials }) {
+  const tenantHost = normalizeTenantHost(credentials.tenantHost);
+  const username = credentials.username.trim();
+  if (tenantHost === null) {
+    yield put(failSignIn({ code: 'insecure_host' }));
+    return;
+  }
+  try {
+    const { warehouses, ...account } = yield call(callApi, postLogin, {
+      ...credentials,
+      tenantHost,
+      username,
+    });
+    const session = { ...account, tenantHost, username };
+    yield call(saveSession, session);
+    yield put(startSession({ session, warehouses }));
+  } catch (error) {
+    yield put(failSignIn(serializeError(error)));
+  }
+}
+
+function* handleSignOut() {
+  const token = yield select(selectToken);
+  yield call(saveSession, null);
+  yield put(endSession());
+  try {
+    yield call(callApi, postLogout, token);
+  } catch {
+    // Sign-out also works offline: the device no longer has the token, which expires by itself.
+  }
+}
+
+export function* watchSession() {
+  yield takeLeading(signIn, handleSignIn);
+  yield takeEvery(signOut, handleSignOut);
+}

@@ -1,0 +1,3 @@
+export const selectIsStartupFinished = state => state.startup.isFinished;
+
+export const selectStartupError = state => state.startup.error;

@@ -1,0 +1,4 @@
+export { getContainerColor } from './colors';
+export * from './metrics';
+export * from './typography';
+export * from './useColors';
