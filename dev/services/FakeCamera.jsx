@@ -1,0 +1,3 @@
+export class FakeCamera {
+  CameraView = () => null;
+}

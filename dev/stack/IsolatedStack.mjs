@@ -1,0 +1,102 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, mkdirSync, openSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import {
+  buildApiCommand,
+  buildErpCommand,
+  buildPreviewCommand,
+  buildWorkerCommand,
+} from './commands.mjs';
+import { createIsolatedEnvironment } from './environment.mjs';
+import { DATA_DIRECTORY } from './paths.mjs';
+import { findFreePort, waitForPort } from './ports.mjs';
+import { prepareServer, registerTenant, runPython } from './python.mjs';
+
+/** The real server on free ports and a temporary database, for end-to-end tests and benchmarks. */
+export class IsolatedStack {
+  runningProcesses = new Set();
+
+  constructor(environmentOverrides = {}) {
+    const name = `tallybin_test_${crypto.randomUUID().slice(0, 8)}`;
+    this.directory = path.join(DATA_DIRECTORY, name);
+    this.logFile = path.join(this.directory, 'processes.log');
+    this.environment = {
+      ...createIsolatedEnvironment(name),
+      ...environmentOverrides,
+    };
+  }
+
+  /** Starts the API at `apiUrl`, and the Celery worker with beat. */
+  async startServer() {
+    mkdirSync(this.directory, { recursive: true });
+    await prepareServer(this.environment);
+    this.apiPort = await findFreePort();
+    this.apiUrl = `https://localhost:${this.apiPort}`;
+    this.environment.TALLYBIN_SERVER_URL = this.apiUrl;
+    await this.startProcess(buildWorkerCommand(this.directory));
+    this.apiProcess = await this.startProcess(buildApiCommand(this.apiPort));
+  }
+
+  /** Starts an ERP stand-in and registers it as a new tenant. */
+  async startErp(environmentOverrides) {
+    const port = await findFreePort();
+    const tenantHost = `localhost:${port}`;
+    const [erpProcess] = await Promise.all([
+      this.startProcess(buildErpCommand(port), environmentOverrides),
+      registerTenant(tenantHost, this.environment),
+    ]);
+    return { tenantHost, erpProcess };
+  }
+
+  /** Builds the browser preview and serves it at `previewUrl`. */
+  async startPreview() {
+    const outputOption = `--outDir=${path.join(this.directory, 'preview')}`;
+    await promisify(execFile)(
+      'node_modules/.bin/vite',
+      ['build', '--config=dev/preview/vite.config.mjs', outputOption],
+      { env: this.environment },
+    );
+    const port = await findFreePort();
+    await this.startProcess(
+      buildPreviewCommand(port, ['preview', outputOption]),
+    );
+    this.previewUrl = `https://localhost:${port}`;
+  }
+
+  async startProcess({ directory, argv, port }, environmentOverrides = {}) {
+    const logDescriptor = openSync(this.logFile, 'a');
+    // Each process leads its own group, so that killProcess also ends its children.
+    const child = spawn(argv[0], argv.slice(1), {
+      cwd: directory,
+      env: { ...this.environment, ...environmentOverrides },
+      stdio: ['ignore', logDescriptor, logDescriptor],
+      detached: true,
+    });
+    closeSync(logDescriptor);
+    this.runningProcesses.add(child);
+    child.once('exit', () => this.runningProcesses.delete(child));
+    if (port) {
+      await waitForPort(port);
+    }
+    return child;
+  }
+
+  async killProcess(child) {
+    if (this.runningProcesses.has(child)) {
+      process.kill(-child.pid, 'SIGKILL');
+      await once(child, 'exit');
+    }
+  }
+
+  /** Ends every process and deletes the database, the Redis keys and the directory. */
+  async deleteStack() {
+    await Promise.all(
+      [...this.runningProcesses].map(child => this.killProcess(child)),
+    );
+    await runPython(['-m', 'dev.stack.resources', 'delete'], this.environment);
+    rmSync(this.directory, { recursive: true, force: true });
+  }
+}
