@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from accounts.views import LoginView, LogoutView
+
+urlpatterns = [
+    path("auth/login", LoginView.as_view()),
+    path("auth/logout", LogoutView.as_view()),
+]
