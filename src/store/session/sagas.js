@@ -1,19 +1,32 @@
-import { call, put, select, takeEvery, takeLeading } from 'redux-saga/effects';
+import {
+  call,
+  delay,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+  takeLeading,
+} from 'redux-saga/effects';
 
 import { serializeError } from '../../api/ApiError';
 import { postLogin, postLogout } from '../../api/auth';
+import { MINUTE_MS } from '../../domain/duration';
 import { normalizeTenantHost } from '../../domain/tenantHost';
 import { callApi, getServices } from '../effects';
 import { reportError } from '../feedback/sagas';
 import { selectToken } from './selectors';
 import {
+  endPostponement,
   endSession,
   failSignIn,
+  postponeSignIn,
   resumeSession,
   signIn,
   signOut,
   startSession,
 } from './slice';
+
+const POSTPONEMENT_MS = 5 * MINUTE_MS;
 
 export function* restoreSession() {
   const { secureStorage } = yield getServices();
@@ -64,7 +77,13 @@ function* handleSignOut() {
   }
 }
 
+function* limitPostponement() {
+  yield delay(POSTPONEMENT_MS);
+  yield put(endPostponement());
+}
+
 export function* watchSession() {
   yield takeLeading(signIn, handleSignIn);
   yield takeEvery(signOut, handleSignOut);
+  yield takeLatest(postponeSignIn, limitPostponement);
 }

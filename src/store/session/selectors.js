@@ -17,9 +17,17 @@ export const selectIsLead = state =>
 
 export const selectIsSessionExpired = state => state.session.isExpired;
 
+/** While offline nobody can sign in, so the user keeps counting with the expired session. */
+export const selectMustSignInAgain = state =>
+  selectIsSessionExpired(state) &&
+  selectIsOnline(state) &&
+  !state.session.isSignInPostponed;
+
 export const selectIsSigningIn = state => state.session.isSigningIn;
 
 export const selectSignInError = state => state.session.signInError;
+
+export const selectNeedsOneTimeCode = state => state.session.needsOneTimeCode;
 
 export const selectCanCallServer = state =>
   selectIsOnline(state) &&

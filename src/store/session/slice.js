@@ -5,8 +5,10 @@ export const signOut = createAction('session/signOut');
 const initialState = {
   current: null,
   isExpired: false,
+  isSignInPostponed: false,
   isSigningIn: false,
   signInError: null,
+  needsOneTimeCode: false,
 };
 
 const slice = createSlice({
@@ -20,7 +22,15 @@ const slice = createSlice({
     },
     failSignIn(state, { payload: error }) {
       state.isSigningIn = false;
-      state.signInError = error;
+      if (error.code === 'one_time_code_required') {
+        state.needsOneTimeCode = true;
+      } else {
+        state.signInError = error;
+      }
+    },
+    resetSignIn(state) {
+      state.signInError = null;
+      state.needsOneTimeCode = false;
     },
     /** The payload is `{session, warehouses}`. */
     startSession: (_state, { payload: { session } }) => ({
@@ -34,6 +44,12 @@ const slice = createSlice({
     expireSession(state) {
       state.isExpired = state.current !== null;
     },
+    postponeSignIn(state) {
+      state.isSignInPostponed = true;
+    },
+    endPostponement(state) {
+      state.isSignInPostponed = false;
+    },
     endSession: () => initialState,
   },
 });
@@ -41,9 +57,12 @@ const slice = createSlice({
 export const {
   signIn,
   failSignIn,
+  resetSignIn,
   startSession,
   resumeSession,
   expireSession,
+  postponeSignIn,
+  endPostponement,
   endSession,
 } = slice.actions;
 export const sessionReducer = slice.reducer;
