@@ -1,10 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { WebSocketPushService } from '../../src/services/WebSocketPushService';
 import { createFakeSecureStorage } from '../services/createFakeSecureStorage';
 import { FakeCamera } from '../services/FakeCamera';
 import { FakeDevice } from '../services/FakeDevice';
 import { FakeNotifications } from '../services/FakeNotifications';
-import { FakePushService } from '../services/FakePushService';
 
 const network = {
   httpAdapter: 'xhr',
@@ -22,7 +22,7 @@ const network = {
   },
 };
 
-export function createBrowserServices() {
+export function createBrowserServices({ serverUrl }) {
   localStorage.deviceId ??= crypto.randomUUID();
 
   return {
@@ -36,7 +36,7 @@ export function createBrowserServices() {
     sound: { playTone() {} },
     haptics: { playVibration() {} },
     notifications: new FakeNotifications(),
-    push: new FakePushService(),
+    push: new WebSocketPushService({ serverUrl }),
     device: new FakeDevice({
       id: localStorage.deviceId,
       locales: [Intl.DateTimeFormat().resolvedOptions().locale],

@@ -1,0 +1,27 @@
+from celery import shared_task
+from django.db import OperationalError
+from redis import RedisError
+
+from accounts.models import UserSession
+from messaging.broadcast import broadcast_event
+from messaging.change_buffer import pop_changes
+from messaging.events import build_bins_changed_event, build_message_event
+from messaging.models import DeviceRegistration, Message
+
+
+@shared_task(autoretry_for=(RedisError, OperationalError), retry_backoff=True, max_retries=8)
+def relay_message(message_id: int) -> None:
+    message = Message.objects.select_related("warehouse", "sender", "bin").get(id=message_id)
+    broadcast_event(message.warehouse_id, build_message_event(message))
+
+
+@shared_task
+def broadcast_bin_changes(warehouse_id: int) -> None:
+    changes = pop_changes(warehouse_id)
+    if changes:
+        broadcast_event(warehouse_id, build_bins_changed_event(changes))
+
+
+@shared_task
+def purge_stale_registrations() -> None:
+    DeviceRegistration.objects.exclude(session__in=UserSession.objects.filter_active()).delete()
