@@ -1,1 +1,113 @@
-export const selectCatalogUpdatedAt = () => null;
+import { createSelector } from '@reduxjs/toolkit';
+
+import { sortNaturally } from '../../domain/naturalOrder';
+import { buildScanIndex } from '../../domain/scanMatching';
+import { selectSession } from '../session/selectors';
+import {
+  selectCurrentBinId,
+  selectCurrentWarehouseId,
+} from '../warehouses/selectors';
+import { isEarlier } from './tables';
+
+const IDLE_REFRESH = { isLoading: false, error: null };
+const RUNNING_REFRESH = { isLoading: true, error: null };
+
+/** Identifies the open warehouse across tenants. Returns null if none is open. */
+export function selectCatalogKey(state) {
+  const warehouseId = selectCurrentWarehouseId(state);
+  return warehouseId === null
+    ? null
+    : `${selectSession(state).tenantHost}/${encodeURIComponent(warehouseId)}`;
+}
+
+export const selectIsCatalogRestored = state => state.catalog.isRestored;
+
+export const selectTables = state => state.catalog.tables;
+
+export const selectCheckpoint = state => state.catalog.checkpoint;
+
+export const selectItemsById = state => selectTables(state).itemsById;
+
+export const selectBinsById = state => selectTables(state).binsById;
+
+const selectStockByBinId = state => selectTables(state).stockByBinId;
+
+export const selectCatalogUpdatedAt = state =>
+  selectCheckpoint(state).stockAsOf;
+
+export const selectIsCatalogComplete = state =>
+  selectCatalogUpdatedAt(state) !== null;
+
+export const selectSortedBins = createSelector(selectBinsById, binsById =>
+  sortNaturally([...binsById.values()], bin => bin.code),
+);
+
+export const selectCurrentBin = state =>
+  selectBinsById(state).get(selectCurrentBinId(state)) ?? null;
+
+/** Returns `{quantities: Map<itemId, number>}`, or null if the bin's stock is unknown. */
+export const selectBinStock = (state, binId) =>
+  selectStockByBinId(state).get(binId)?.stock ?? null;
+
+/** Returns the latest server time at which the device's stock of the bin was current, or null. */
+export function selectStockAsOf(state, binId) {
+  const entry = selectStockByBinId(state).get(binId);
+  if (!entry) {
+    return null;
+  }
+  const updatedAt = selectCatalogUpdatedAt(state);
+  return updatedAt !== null && isEarlier(entry.stockAsOf, updatedAt)
+    ? updatedAt
+    : entry.stockAsOf;
+}
+
+export const selectScanIndex = createSelector(
+  [selectItemsById, selectBinsById],
+  (itemsById, binsById) =>
+    buildScanIndex({
+      items: [...itemsById.values()],
+      bins: [...binsById.values()],
+    }),
+);
+
+/** Returns `[{bin, systemQty}]` for the bins that hold the item, in natural order. */
+export const selectItemLocations = createSelector(
+  [selectSortedBins, selectStockByBinId, (_state, itemId) => itemId],
+  (bins, stockByBinId, itemId) =>
+    bins.flatMap(bin => {
+      const systemQty = stockByBinId.get(bin.id)?.stock.quantities.get(itemId);
+      return systemQty ? [{ bin, systemQty }] : [];
+    }),
+);
+
+function selectDownloadProgress(state) {
+  const { remainingCount } = state.catalog;
+  if (selectIsCatalogComplete(state)) {
+    return 1;
+  }
+  if (!remainingCount) {
+    return 0;
+  }
+  const { binsById, itemsById, stockByBinId } = selectTables(state);
+  const receivedCount = binsById.size + itemsById.size + stockByBinId.size;
+  return receivedCount / (receivedCount + remainingCount);
+}
+
+/** Returns `{isComplete, isRunning, progress, error}`. `progress` goes from 0 to 1. */
+export const selectCatalogDownload = createSelector(
+  [
+    state => state.catalog.download,
+    selectIsCatalogComplete,
+    selectDownloadProgress,
+  ],
+  (download, isComplete, progress) => ({ ...download, isComplete, progress }),
+);
+
+/** Returns `{isLoading, error}` for the stock of the current bin. */
+export function selectBinRefresh(state) {
+  if (!selectIsCatalogRestored(state)) {
+    return RUNNING_REFRESH;
+  }
+  const binId = selectCurrentBinId(state);
+  return state.catalog.binRefreshes.get(binId) ?? IDLE_REFRESH;
+}

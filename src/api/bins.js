@@ -1,0 +1,8 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['BinStock']>} */
+export function fetchBinStock(client, binId) {
+  return client.sendRequest({
+    url: `/bins/${encodeURIComponent(binId)}/stock`,
+  });
+}

@@ -1,0 +1,6 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['ItemSearchResult'][]>} */
+export function fetchItems(client, { query, binId }) {
+  return client.sendRequest({ url: '/items', params: { q: query, binId } });
+}
