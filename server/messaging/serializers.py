@@ -3,8 +3,6 @@ from typing import Any
 
 from rest_framework import serializers
 
-from messaging.models import Message
-
 MAX_TEXT_LENGTH = 200
 # NFC composes at most this many code points into one.
 MAX_COMPOSITION_LENGTH = 4
@@ -45,7 +43,7 @@ class NewMessageSerializer(WarehouseReferenceSerializer):
         return text
 
 
-class MessageSerializer(serializers.Serializer[Message]):
+class MessageSerializer(serializers.Serializer[Any]):
     id = serializers.CharField(source="public_id")
     warehouse_id = serializers.CharField(source="warehouse.erp_id")
     sender_id = serializers.CharField(source="sender.erp_id")

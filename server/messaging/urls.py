@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from messaging.views import DeviceView, MessageListView
+
+urlpatterns = [
+    path("devices", DeviceView.as_view()),
+    path("messages", MessageListView.as_view()),
+]
