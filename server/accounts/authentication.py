@@ -6,6 +6,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from accounts.models import User, UserSession
+from accounts.sign_in import refresh_stale_permissions
 from accounts.tokens import find_session
 
 
@@ -24,6 +25,7 @@ class SessionTokenAuthentication(BaseAuthentication):
         session = find_session(encoded_token)
         if session is None:
             raise AuthenticationFailed("The token is invalid or has expired.", "session_expired")
+        refresh_stale_permissions(session)
         return session.user, session
 
     def authenticate_header(self, request: Request) -> str:

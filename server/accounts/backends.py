@@ -3,7 +3,8 @@ from typing import Any
 from django.contrib.auth.backends import BaseBackend
 from django.http import HttpRequest
 
-from accounts.models import User
+from accounts.models import Tenant, User
+from accounts.throttling import SignInThrottle
 from accounts.users import import_user
 from erp.connector import ErpConnector
 from erp.errors import InvalidCredentialsError, PermissionDeniedError
@@ -14,13 +15,16 @@ class ErpBackend(BaseBackend):
 
     def authenticate(self, request: HttpRequest | None, **credentials: Any) -> User | None:
         connector: ErpConnector = credentials["connector"]
+        tenant: Tenant = credentials["tenant"]
+        username: str = credentials["username"]
         try:
-            erp_user = connector.authenticate_user(
-                credentials["username"], credentials["password"], credentials["one_time_code"]
-            )
+            with SignInThrottle(tenant, username).guard_attempt(connector.deadline):
+                erp_user = connector.authenticate_user(
+                    username, credentials["password"], credentials["one_time_code"]
+                )
         except InvalidCredentialsError:
             return None
         if not erp_user.can_count:
             connector.end_session()
             raise PermissionDeniedError("The ERP user has no warehouse role.")
-        return import_user(connector, credentials["tenant"], erp_user)
+        return import_user(connector, tenant, erp_user)

@@ -1,10 +1,12 @@
 import uuid
 
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, InvalidToken
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
 from django.utils import timezone
+
+from erp.errors import SessionExpiredError
 
 
 class Tenant(models.Model):
@@ -53,6 +55,7 @@ class UserSession(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
     expires_at = models.DateTimeField(db_index=True)
     permissions_read_at = models.DateTimeField(default=timezone.now)
+    permissions_retry_at = models.DateTimeField(default=timezone.now)
 
     objects = UserSessionQuerySet.as_manager()
 
@@ -61,8 +64,26 @@ class UserSession(models.Model):
 
     @property
     def erp_token(self) -> str:
-        return Fernet(settings.ERP_TOKEN_KEY).decrypt(self.encrypted_erp_token).decode()
+        try:
+            return Fernet(settings.ERP_TOKEN_KEY).decrypt(self.encrypted_erp_token).decode()
+        except InvalidToken as error:
+            raise SessionExpiredError("ERP_TOKEN_KEY has changed since the sign-in.") from error
 
     @erp_token.setter
     def erp_token(self, token: str) -> None:
         self.encrypted_erp_token = Fernet(settings.ERP_TOKEN_KEY).encrypt(token.encode()).decode()
+
+
+class SignInFailure(models.Model):
+    """A wrong password or one-time code.
+
+    `is_consecutive` is true until any user of the tenant enters a correct password.
+    """
+
+    tenant = models.ForeignKey(Tenant, models.CASCADE, related_name="sign_in_failures")
+    username_hash = models.CharField(max_length=64, db_index=True)
+    is_consecutive = models.BooleanField(default=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Failed sign-in at {self.created_at}"

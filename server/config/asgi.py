@@ -1,12 +1,13 @@
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter
-from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
-# The router imports models, which get_asgi_application() has only now loaded.
+# These modules import models, which django.setup() has only now loaded.
+from core.asgi import ApiHandler  # noqa: E402
 from messaging.routing import websocket_router  # noqa: E402
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_router})
+application = ProtocolTypeRouter({"http": ApiHandler(), "websocket": websocket_router})

@@ -33,6 +33,7 @@ MIDDLEWARE = [
     "django_guid.middleware.guid_middleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "core.middleware.RequestValidationMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
@@ -60,7 +61,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 
 # A request holds a database connection while it calls the ERP, so one tenant gets half the pool.
-ERP_CONCURRENCY_PER_TENANT = DATABASE_POOL_SIZE // 2
+ERP_CONCURRENCY_PER_TENANT = max(1, DATABASE_POOL_SIZE // 2)
 # Covers all ERP calls of one request. The app aborts a request after 15 s.
 ERP_TIMEOUT_SECONDS = env.float("ERP_TIMEOUT_SECONDS", default=12)
 # The longest time in which an ERP can still commit a request that it has received.
@@ -107,7 +108,7 @@ CELERY_BEAT_SCHEDULE = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.StrictJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",

@@ -1,6 +1,9 @@
 from django.urls import include, path
 
+from core.views import HealthView
+
 urlpatterns = [
+    path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("inventory.urls")),
     path("", include("bookings.urls")),

@@ -1,11 +1,13 @@
 """Converts every exception to a response with the body `{code, message}`."""
 
+import logging
 from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 
+from django.db import OperationalError
 from django.http import HttpRequest, JsonResponse
-from rest_framework.exceptions import APIException, ValidationError
+from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
@@ -13,6 +15,8 @@ from rest_framework.views import exception_handler
 from core.errors import ApiError
 from core.text import to_camel_case
 from erp import errors as erp_errors
+
+logger = logging.getLogger(__name__)
 
 ERP_ERROR_STATUSES = {
     erp_errors.InvalidCredentialsError: HTTPStatus.UNAUTHORIZED,
@@ -29,14 +33,21 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     if isinstance(exception, ApiError):
         return Response({"code": exception.code, "message": exception.message}, exception.status)
     if isinstance(exception, erp_errors.ErpError):
+        logger.warning("The ERP call failed with %s: %s", exception.code, exception)
         status = ERP_ERROR_STATUSES.get(type(exception), HTTPStatus.SERVICE_UNAVAILABLE)
         return Response({"code": exception.code, "message": str(exception)}, status)
+    if isinstance(exception, OperationalError):
+        # An exhausted connection pool raises this too.
+        logger.error("PostgreSQL is unavailable: %s", exception)
+        body = {"code": "server_unavailable", "message": "PostgreSQL is unavailable or busy."}
+        return Response(body, HTTPStatus.SERVICE_UNAVAILABLE)
 
     response = exception_handler(exception, context)
     if response is not None and isinstance(exception, ValidationError):
         response.data = {"code": "invalid_request", "message": format_errors(exception.detail)}
-    elif response is not None and isinstance(exception, APIException):
-        response.data = {"code": exception.get_codes(), "message": str(exception.detail)}
+    elif response is not None:
+        detail = response.data["detail"]
+        response.data = {"code": detail.code, "message": str(detail)}
     return response
 
 
@@ -59,16 +70,21 @@ def _iterate_error_messages(errors: Any, path: list[str]) -> Iterator[str]:
         yield f"{'.'.join(path)}: {errors}" if path else str(errors)
 
 
-def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    body = {"code": "invalid_request", "message": "The request is malformed or too large."}
-    return JsonResponse(body, status=HTTPStatus.BAD_REQUEST)
+def build_error_response(status: HTTPStatus, code: str, message: str) -> JsonResponse:
+    return JsonResponse({"code": code, "message": message}, status=status)
+
+
+def handle_bad_request(request: HttpRequest | None, exception: Exception) -> JsonResponse:
+    return build_error_response(
+        HTTPStatus.BAD_REQUEST, "invalid_request", "The request is malformed or too large."
+    )
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    body = {"code": "not_found", "message": "No endpoint has this path."}
-    return JsonResponse(body, status=HTTPStatus.NOT_FOUND)
+    return build_error_response(HTTPStatus.NOT_FOUND, "not_found", "No endpoint has this path.")
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    body = {"code": "server_error", "message": "The server failed to handle the request."}
-    return JsonResponse(body, status=HTTPStatus.INTERNAL_SERVER_ERROR)
+    return build_error_response(
+        HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", "The server failed to handle the request."
+    )

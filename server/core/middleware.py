@@ -1,0 +1,37 @@
+from http import HTTPStatus
+
+from django.http import HttpRequest, JsonResponse
+from django.utils.deprecation import MiddlewareMixin
+
+from core.error_handlers import build_error_response
+from core.text import is_storable_text
+
+
+class RequestValidationMiddleware(MiddlewareMixin):
+    """Refuses the URLs and headers that no view could process. `StrictJsonParser` checks bodies."""
+
+    def process_request(self, request: HttpRequest) -> JsonResponse | None:
+        # Django decodes the query string with the charset of Content-Type.
+        if request.encoding and request.encoding.lower() not in {"utf-8", "utf8"}:
+            return build_error_response(
+                HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
+                "unsupported_media_type",
+                "The charset of Content-Type must be utf-8.",
+            )
+        if not _accepts_json(request):
+            return build_error_response(
+                HTTPStatus.NOT_ACCEPTABLE, "not_acceptable", "Accept must allow application/json."
+            )
+        query_values = [value for _, values in request.GET.lists() for value in values]
+        if not all(is_storable_text(text) for text in [request.path, *query_values]):
+            return build_error_response(
+                HTTPStatus.BAD_REQUEST, "invalid_request", "The URL contains a NUL character."
+            )
+        return None
+
+
+def _accepts_json(request: HttpRequest) -> bool:
+    try:
+        return request.accepts("application/json")
+    except ValueError:
+        return False
