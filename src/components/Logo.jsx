@@ -9,7 +9,7 @@ export function Logo({ size }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>
       <Path
-        d="M11 8v32M20 8v32M28 8v32M37 8v32"
+        d="M10.5 8v32M19.5 8v32M28.5 8v32M37.5 8v32"
         stroke={colors.onHeader}
         strokeWidth={4.4}
         strokeLinecap="round"
