@@ -1,0 +1,9 @@
+<!-- Visible until src/screens/Launch/LaunchScreen.jsx draws the same picture. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/header" />
+    <item
+        android:width="96dp"
+        android:height="96dp"
+        android:drawable="@drawable/logo"
+        android:gravity="center" />
+</layer-list>
