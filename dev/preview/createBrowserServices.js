@@ -24,6 +24,8 @@ const network = {
 
 export function createBrowserServices({ serverUrl }) {
   localStorage.deviceId ??= crypto.randomUUID();
+  // `?camera=denied` and `?camera=absent` show the camera's other states.
+  const cameraStatus = new URLSearchParams(location.search).get('camera');
 
   return {
     storage: {
@@ -32,7 +34,7 @@ export function createBrowserServices({ serverUrl }) {
     },
     secureStorage: createFakeSecureStorage(createAsyncStorage('keychain')),
     network,
-    camera: new FakeCamera(),
+    camera: new FakeCamera(cameraStatus ?? 'granted'),
     sound: { playTone() {} },
     haptics: { playVibration() {} },
     notifications: new FakeNotifications(),

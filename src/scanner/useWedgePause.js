@@ -1,1 +1,15 @@
-export function useWedgePause() {}
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect } from 'react';
+
+import { ScannerContext } from './ScannerContext';
+
+/** Lets a text field keep the focus while `isPaused`, unless its screen is hidden. */
+export function useWedgePause(isPaused) {
+  const { wedgeFocus } = useContext(ScannerContext);
+  const isScreenFocused = useIsFocused();
+
+  useLayoutEffect(
+    () => (isPaused && isScreenFocused ? wedgeFocus.startPause() : undefined),
+    [isPaused, isScreenFocused, wedgeFocus],
+  );
+}

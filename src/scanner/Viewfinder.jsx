@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../hooks/useServices';
+import { selectIsForeground } from '../store/device/selectors';
+import { createStyleHook, radii, spacing } from '../theme';
+import { LabelTracker } from './LabelTracker';
+import { ScannerContext } from './ScannerContext';
+
+/** The camera's picture with its frame, hint and torch. It stays dark until `isPermitted`. */
+export function Viewfinder({ hint, isPermitted }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isHandheld } = useLayout();
+  const { CameraView } = useServices().camera;
+  const { router } = useContext(ScannerContext);
+  const isScreenFocused = useIsFocused();
+  const isActive = useSelector(selectIsForeground) && isScreenFocused;
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [labelTracker] = useState(() => new LabelTracker());
+
+  useEffect(() => {
+    if (isActive) {
+      labelTracker.handleCameraStart();
+    }
+  }, [isActive, labelTracker]);
+
+  const handleCodesDetected = useCallback(
+    codes => {
+      // Frames that were already being analyzed still arrive after the camera was stopped.
+      const code = isActive ? labelTracker.processFrame(codes) : null;
+      if (code !== null) {
+        router.onScan(code);
+      }
+    },
+    [isActive, labelTracker, router],
+  );
+
+  return (
+    <View style={[styles.panel, isHandheld && styles.lowPanel]}>
+      {isPermitted && (
+        <CameraView
+          isActive={isActive}
+          isTorchOn={isTorchOn && isActive}
+          onCodesDetected={handleCodesDetected}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={[styles.guides, isHandheld && styles.lowGuides]}>
+        <View style={styles.frame} />
+        <Text variant="label" color="onHeader" style={styles.hint}>
+          {hint}
+        </Text>
+      </View>
+      <IconButton
+        role="switch"
+        aria-checked={isTorchOn}
+        icon="flashlight"
+        color={isTorchOn ? 'onAccent' : 'onHeader'}
+        label={t('scanner.torch')}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+        style={[styles.torch, isTorchOn && styles.activeTorch]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  panel: { height: 200, overflow: 'hidden', backgroundColor: colors.header },
+  lowPanel: { height: 128 },
+  guides: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.sm,
+    pointerEvents: 'none',
+  },
+  lowGuides: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  frame: {
+    flex: 1,
+    width: '64%',
+    maxWidth: 320,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: radii.field,
+  },
+  // The scrim keeps the hint and the torch readable on a white label.
+  hint: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+    textAlign: 'center',
+  },
+  torch: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
+  activeTorch: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,36 @@
+import { createRef } from 'react';
+
+// When the focus moves to a text field, the previous input's blur arrives before that field's focus.
+const FOCUS_DELAY_MS = 30;
+
+/** Keeps the focus on the wedge input, except while a text field has it. */
+export class WedgeFocus {
+  inputRef = createRef();
+  pauseCount = 0;
+  timer = null;
+
+  /** Returns a function that ends the pause. */
+  startPause() {
+    this.pauseCount += 1;
+    return () => {
+      this.pauseCount -= 1;
+      this.scheduleRestore();
+    };
+  }
+
+  /** Focuses the wedge input, also if a text field has the focus. */
+  takeFocus() {
+    this.inputRef.current?.focus();
+  }
+
+  restoreFocus() {
+    if (this.pauseCount === 0) {
+      this.takeFocus();
+    }
+  }
+
+  scheduleRestore() {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.restoreFocus(), FOCUS_DELAY_MS);
+  }
+}
