@@ -1,6 +1,14 @@
-"""The server's copy of the ERP's catalog. The API identifies each row by its `erp_id`."""
+"""The server's copy of the ERP's catalog. The API identifies each row by its `erp_id`.
 
+Bins and items are archived and never deleted. `inventory.versions` explains the version fields.
+"""
+
+import uuid
+
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.utils import timezone
 
 from accounts.models import Tenant
 
@@ -20,6 +28,22 @@ class Warehouse(models.Model):
         return self.code
 
 
+class Catalog(models.Model):
+    """The state of one warehouse's copy. Each `*_as_of` is the start of an ERP read."""
+
+    warehouse = models.OneToOneField(Warehouse, models.CASCADE, primary_key=True)
+    # A cursor is valid only for the generation that issued it.
+    generation = models.UUIDField(default=uuid.uuid4)
+    bins_as_of = models.DateTimeField(null=True)
+    items_as_of = models.DateTimeField(null=True)
+    stock_as_of = models.DateTimeField(null=True)
+    requested_at = models.DateTimeField(null=True)
+    import_enqueued_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"Catalog of warehouse {self.warehouse_id}"
+
+
 class Bin(models.Model):
     tenant = models.ForeignKey(Tenant, models.PROTECT, related_name="bins")
     warehouse = models.ForeignKey(Warehouse, models.PROTECT, related_name="bins")
@@ -28,9 +52,17 @@ class Bin(models.Model):
     label = models.TextField(blank=True)
     aisle = models.TextField()
     is_archived = models.BooleanField(default=False)
+    version = models.BigIntegerField(default=0)
+    stock_version = models.BigIntegerField(default=0)
+    # The start of the latest ERP read of the bin's whole stock. Null if its stock is unknown.
+    stock_as_of = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["tenant", "erp_id"], name="unique_bin")]
+        indexes = [
+            models.Index(fields=["warehouse", "version"], name="bin_version"),
+            models.Index(fields=["warehouse", "stock_version"], name="bin_stock_version"),
+        ]
 
     def __str__(self) -> str:
         return self.code
@@ -45,9 +77,25 @@ class Item(models.Model):
     barcodes = models.JSONField(default=list)
     is_tracked = models.BooleanField(default=False)
     is_archived = models.BooleanField(default=False)
+    version = models.BigIntegerField(default=0)
+    # The start of the ERP read that last changed the row.
+    as_of = models.DateTimeField(default=timezone.now)
+    search_text = models.TextField(default="")
+    search_codes = ArrayField(models.TextField(), default=list)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["tenant", "erp_id"], name="unique_item")]
+        # With `fastupdate`, each search after an import would scan the index's pending list.
+        indexes = [
+            models.Index(fields=["tenant", "version"], name="item_version"),
+            GinIndex(fields=["search_codes"], name="item_search_codes", fastupdate=False),
+            GinIndex(
+                fields=["search_text"],
+                name="item_search_text",
+                opclasses=["gin_trgm_ops"],
+                fastupdate=False,
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.number
@@ -65,3 +113,17 @@ class BinStock(models.Model):
 
     def __str__(self) -> str:
         return f"{self.system_qty} of item {self.item_id} in bin {self.bin_id}"
+
+
+class BookedStock(models.Model):
+    """Protects a booking's result, zero included, from ERP reads that started before it."""
+
+    bin = models.ForeignKey(Bin, models.CASCADE, related_name="+")
+    item = models.ForeignKey(Item, models.CASCADE, related_name="+")
+    booked_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["bin", "item"], name="unique_booked_stock")]
+
+    def __str__(self) -> str:
+        return f"Item {self.item_id} booked in bin {self.bin_id}"
