@@ -2,6 +2,7 @@ import { configureStore, Tuple } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 
 import { createApiClient } from '../api/client';
+import { createLock } from './lock';
 import { rootReducer } from './rootReducer';
 import { runRootSaga } from './rootSaga';
 import { selectToken } from './session/selectors';
@@ -16,7 +17,7 @@ export function createStore({ services, config }) {
     onTokenRejected: () => store.dispatch(expireSession()),
   });
   const sagaMiddleware = createSagaMiddleware({
-    context: { apiClient, services },
+    context: { apiClient, services, outboxLock: createLock() },
   });
   const store = configureStore({
     reducer: rootReducer,

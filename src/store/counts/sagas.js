@@ -1,2 +1,86 @@
-export function* watchCounts() {}
-export function* restoreCounts() {}
+import { call, delay, select, takeEvery } from 'redux-saga/effects';
+
+import { MINUTE_MS } from '../../domain/duration';
+import { isResumeAction } from '../device/slice';
+import { reportError } from '../feedback/sagas';
+import { createLock, runWithLock } from '../lock';
+import { openBin } from '../preferences/slice';
+import { startSession } from '../session/slice';
+import { finishStartup } from '../startup/slice';
+import * as actions from './actions';
+import { handleBookBin, handleBookLine, handleTransfer } from './booking';
+import {
+  handleAddLine,
+  handleClearCount,
+  handleRemoveLine,
+  handleSetCount,
+  handleStepCount,
+  handleUndo,
+} from './editing';
+import {
+  deleteExpiredData,
+  handleOpenBin,
+  handleRecount,
+  handleResetFinishedLines,
+} from './resetting';
+import { handleChosenMatch, handleScan } from './scanning';
+import { selectCurrentBinKey } from './selectors';
+
+const EXPIRY_INTERVAL_MS = 5 * MINUTE_MS;
+
+const CURRENT_BIN_HANDLERS = [
+  [actions.scanCode, handleScan],
+  [actions.chooseMatch, handleChosenMatch],
+  [actions.stepCount, handleStepCount],
+  [actions.setCount, handleSetCount],
+  [actions.addLine, handleAddLine],
+  [actions.undoChange, handleUndo],
+  [actions.clearCount, handleClearCount],
+  [actions.removeLine, handleRemoveLine],
+  [actions.bookLine, handleBookLine],
+  [actions.bookBin, handleBookBin],
+  [actions.resetFinishedLines, handleResetFinishedLines],
+];
+
+const OTHER_HANDLERS = [
+  [actions.transferStock, handleTransfer],
+  [actions.recountBooking, handleRecount],
+  [[openBin, finishStartup, startSession], handleOpenBin],
+  [isResumeAction, deleteExpiredData],
+];
+
+// A command can wait for the lock while the user changes the bin. It must not apply to the new one.
+function* runInSameBin(binKey, handler, payload) {
+  if (binKey === (yield select(selectCurrentBinKey))) {
+    yield call(handler, payload, binKey);
+  } else {
+    yield call(reportError, 'stockTake.binChanged');
+  }
+}
+
+/** The lock runs the handlers one at a time, in the order of dispatch. */
+export function* watchCounts() {
+  const lock = createLock();
+
+  for (const [pattern, handler] of CURRENT_BIN_HANDLERS) {
+    yield takeEvery(pattern, function* runBinHandler({ payload }) {
+      yield call(
+        runWithLock,
+        lock,
+        runInSameBin,
+        yield select(selectCurrentBinKey),
+        handler,
+        payload,
+      );
+    });
+  }
+  for (const [pattern, handler] of OTHER_HANDLERS) {
+    yield takeEvery(pattern, ({ payload }) =>
+      runWithLock(lock, handler, payload),
+    );
+  }
+  while (true) {
+    yield delay(EXPIRY_INTERVAL_MS);
+    yield call(runWithLock, lock, deleteExpiredData);
+  }
+}

@@ -1,2 +1,23 @@
-export function* watchOutbox() {}
-export function* restoreBookings() {}
+import { call, takeEvery, takeLeading } from 'redux-saga/effects';
+
+import {
+  bookAnyway,
+  correctCount,
+  requestDiscard,
+  retryBookings,
+} from './actions';
+import { handleCorrection } from './correcting';
+import { handleDiscardRequest } from './discarding';
+import { runWithOutboxLock } from './persistence';
+import { handleBookAnyway, handleRetry } from './retrying';
+import { drainOutbox, endRetryWaitAfterDelay } from './sending';
+import { startRetryWait } from './slice';
+
+export function* watchOutbox() {
+  yield takeEvery(retryBookings, runWithOutboxLock, handleRetry);
+  yield takeEvery(bookAnyway, runWithOutboxLock, handleBookAnyway);
+  yield takeEvery(correctCount, runWithOutboxLock, handleCorrection);
+  yield takeLeading(requestDiscard, handleDiscardRequest);
+  yield takeEvery(startRetryWait, endRetryWaitAfterDelay);
+  yield call(drainOutbox);
+}

@@ -1,4 +1,146 @@
-export const selectQueuedCount = () => 0;
-export const selectFailedCount = () => 0;
-export const selectOutboxCount = () => 0;
-export const selectHasPreviousBookings = () => false;
+import { createSelector } from '@reduxjs/toolkit';
+
+import { findNextBatch } from '../../domain/batching';
+import {
+  isBooked,
+  isQueued,
+  isRejected,
+  listLineKeys,
+} from '../../domain/booking';
+import { getOwnerKey } from '../../domain/owner';
+import {
+  selectCanCallServer,
+  selectOwnerKey,
+  selectSession,
+} from '../session/selectors';
+
+const RECOUNT_ERROR_CODES = ['stock_moved', 'superseded'];
+
+export const selectAllBookings = state => state.outbox.bookings;
+
+const selectRetryTimes = state => state.outbox.retryTimes;
+
+const selectDiscardRequest = state => state.outbox.discardPrompt;
+
+export const selectArePreviousBookingsReleased = state =>
+  state.outbox.arePreviousBookingsReleased;
+
+/** Returns every booking that is not booked, oldest first. */
+export const selectOutbox = createSelector(selectAllBookings, bookings =>
+  bookings.filter(booking => !isBooked(booking)),
+);
+
+export const selectQueuedBookings = createSelector(selectOutbox, outbox =>
+  outbox.filter(isQueued),
+);
+
+export const selectOutboxCount = state => selectOutbox(state).length;
+
+export const selectQueuedCount = state => selectQueuedBookings(state).length;
+
+export const selectFailedCount = state =>
+  selectOutboxCount(state) - selectQueuedCount(state);
+
+export const selectHasPreviousBookings = createSelector(
+  selectOutbox,
+  selectOwnerKey,
+  (outbox, ownerKey) =>
+    outbox.some(booking => getOwnerKey(booking) !== ownerKey),
+);
+
+/** Maps each `countId` to its count booking, or to that count's latest correction. */
+export const selectLatestBookingsByCountId = createSelector(
+  selectAllBookings,
+  bookings =>
+    new Map(
+      bookings
+        .filter(({ countId }) => countId !== null)
+        .map(booking => [booking.countId, booking]),
+    ),
+);
+
+const selectLatestBookingsByLineKey = createSelector(
+  selectAllBookings,
+  bookings =>
+    new Map(
+      bookings.flatMap(booking =>
+        listLineKeys(booking).map(key => [key, booking]),
+      ),
+    ),
+);
+
+/** Returns the outbox, oldest first, with the actions that each booking allows. */
+export const selectOutboxEntries = createSelector(
+  selectOutbox,
+  selectLatestBookingsByLineKey,
+  selectRetryTimes,
+  (outbox, latestBookings, retryTimes) =>
+    outbox.map(booking => {
+      const isSending = booking.state === 'sending';
+      const isOutdated =
+        isRejected(booking) &&
+        listLineKeys(booking).some(key => latestBookings.get(key) !== booking);
+      const needsRecount = RECOUNT_ERROR_CODES.includes(booking.error?.code);
+      return {
+        booking,
+        retryTime: retryTimes[booking.localId] ?? null,
+        isOutdated,
+        canRetry: !isSending && !isOutdated && !needsRecount,
+        canRecount: needsRecount && !isOutdated,
+        canBookAnyway: booking.error?.code === 'stock_moved' && !isOutdated,
+        canDiscard: !isSending,
+      };
+    }),
+);
+
+/** Returns `{bookings, isChecking, mayBeBooked}`, or null if no discard is requested. */
+export const selectDiscardPrompt = createSelector(
+  selectOutbox,
+  selectDiscardRequest,
+  (outbox, request) => {
+    if (request === null) {
+      return null;
+    }
+    const localIds = new Set(request.localIds);
+    const bookings = outbox.filter(({ localId }) => localIds.has(localId));
+    return {
+      bookings,
+      isChecking: request.isChecking,
+      mayBeBooked: bookings.some(booking => booking.mayBeBooked),
+    };
+  },
+);
+
+/** Returns the bookings that the next request sends. It is empty if nothing can be sent now. */
+export const selectNextBatch = createSelector(
+  [
+    selectOutbox,
+    selectCanCallServer,
+    selectSession,
+    selectRetryTimes,
+    selectDiscardRequest,
+    selectArePreviousBookingsReleased,
+  ],
+  (
+    outbox,
+    canCallServer,
+    session,
+    retryTimes,
+    discardRequest,
+    arePreviousBookingsReleased,
+  ) => {
+    if (!canCallServer) {
+      return [];
+    }
+    const localIdsToDiscard = new Set(discardRequest?.localIds);
+    return findNextBatch(
+      outbox,
+      ({ state, localId, tenantHost, userId }) =>
+        state === 'pending' &&
+        tenantHost === session.tenantHost &&
+        (userId === session.userId || arePreviousBookingsReleased) &&
+        !(localId in retryTimes) &&
+        !localIdsToDiscard.has(localId),
+    );
+  },
+);

@@ -1,0 +1,82 @@
+import {
+  bookItem,
+  buildStockMovedError,
+  countItem,
+} from '../../../dev/testing/counting';
+import { BIN_B07, BOLT, GLOVES } from '../../../dev/testing/fixtures';
+import { startDevice } from '../../../dev/testing/TestDevice';
+import { DAY_MS, HOUR_MS } from '../../domain/duration';
+import { selectOutboxCount } from '../outbox/selectors';
+import { openBin } from '../preferences/slice';
+import { recountBooking, resetFinishedLines } from './actions';
+import { selectCountPrompt, selectLineView } from './selectors';
+
+let device;
+
+beforeEach(async () => {
+  device = await startDevice();
+});
+
+function getLineState(item) {
+  return device.select(selectLineView, item.id).state;
+}
+
+test('opening a bin with booked lines asks whether to continue', async () => {
+  await bookItem(device, BOLT, 118);
+
+  await device.dispatch(openBin({ binId: BIN_B07.id }));
+
+  expect(device.select(selectCountPrompt)).toEqual({
+    type: 'continueOrRecount',
+  });
+});
+
+test('"Count again" resets booked lines and keeps unbooked counts', async () => {
+  await bookItem(device, BOLT, 118);
+  await countItem(device, GLOVES, 40);
+
+  await device.dispatch(resetFinishedLines());
+
+  expect([BOLT, GLOVES].map(getLineState)).toEqual(['uncounted', 'counted']);
+});
+
+test('a recount resets booked lines without asking', async () => {
+  await bookItem(device, BOLT, 118);
+
+  await device.dispatch(openBin({ binId: BIN_B07.id, isRecount: true }));
+
+  expect(getLineState(BOLT)).toBe('uncounted');
+  expect(device.select(selectCountPrompt)).toBeNull();
+});
+
+test.each([
+  [11, 'booked'],
+  [13, 'uncounted'],
+  [200, 'uncounted'],
+])('after %i hours a booked line is %s', async (hourCount, expected) => {
+  await bookItem(device, BOLT, 118);
+  jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
+
+  await device.startApp();
+
+  expect(getLineState(BOLT)).toBe(expected);
+});
+
+test('an unbooked count never expires', async () => {
+  await countItem(device, BOLT, 118);
+  jest.setSystemTime(Date.now() + 30 * DAY_MS);
+
+  await device.startApp();
+
+  expect(getLineState(BOLT)).toBe('counted');
+});
+
+test('"Recount" replaces a rejected count with an uncounted line', async () => {
+  device.server.bookingErrors[BOLT.id] = buildStockMovedError();
+  const { localId } = await bookItem(device, BOLT, 118);
+
+  await device.dispatch(recountBooking(localId));
+
+  expect(getLineState(BOLT)).toBe('uncounted');
+  expect(device.select(selectOutboxCount)).toBe(0);
+});

@@ -1,0 +1,94 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectLatestBookingsByCountId } from '../outbox/selectors';
+import { selectOwnerKey } from '../session/selectors';
+import { selectCurrentBinId } from '../warehouses/selectors';
+import { EMPTY_BIN_COUNTS, findLine, getBinKey, listLines } from './binCounts';
+import { buildLineView } from './lineView';
+import { selectSystemQuantities } from './stockSelectors';
+
+const selectCountsByBinKey = state => state.counts.bins;
+
+export const selectCountPrompt = state => state.counts.prompt;
+
+export const selectBulkBooking = state => state.counts.bulkBooking;
+
+export const selectLatestChange = state => state.counts.changes.at(-1) ?? null;
+
+/** Returns the changes of an item's line that can be undone, newest first. */
+export const selectLineChanges = createSelector(
+  [state => state.counts.changes, (_state, itemId) => itemId],
+  (changes, itemId) =>
+    changes.filter(change => change.itemId === itemId).reverse(),
+);
+
+export const selectCurrentBinKey = state =>
+  getBinKey({
+    ownerKey: selectOwnerKey(state),
+    binId: selectCurrentBinId(state),
+  });
+
+export function selectBinCounts(state, binId = selectCurrentBinId(state)) {
+  const binKey = getBinKey({ ownerKey: selectOwnerKey(state), binId });
+  return selectCountsByBinKey(state)[binKey] ?? EMPTY_BIN_COUNTS;
+}
+
+export function selectStoredLine(state, itemId, binId) {
+  return findLine(selectBinCounts(state, binId), itemId);
+}
+
+/** Returns a new `LineView` on each call, so compare it with `shallowEqual`. */
+export function selectLineView(
+  state,
+  itemId,
+  binId = selectCurrentBinId(state),
+) {
+  return buildLineView(
+    itemId,
+    selectStoredLine(state, itemId, binId),
+    selectSystemQuantities(state, binId),
+    selectLatestBookingsByCountId(state),
+  );
+}
+
+/** Returns the item of the active line, or null if there is none or its row is gone. */
+export function selectActiveItemId(state) {
+  const itemId = state.counts.activeItemId;
+  const hasRow =
+    itemId !== null &&
+    (selectSystemQuantities(state, selectCurrentBinId(state)).has(itemId) ||
+      selectStoredLine(state, itemId) !== null);
+  return hasRow ? itemId : null;
+}
+
+const selectAllLines = createSelector(selectCountsByBinKey, countsByBinKey =>
+  Object.values(countsByBinKey).flatMap(listLines),
+);
+
+/** Returns the queued and booked lines of every user and bin, as `{line, booking}`. */
+export const selectFinishedLines = createSelector(
+  selectAllLines,
+  selectLatestBookingsByCountId,
+  (lines, bookings) =>
+    lines
+      .map(line => ({ line, booking: bookings.get(line.countId) }))
+      .filter(({ booking }) => booking && booking.state !== 'failed'),
+);
+
+/** Maps the id of each bin in which the user has unbooked counts to their number. */
+export const selectUnbookedCountsByBinId = createSelector(
+  [selectAllLines, selectLatestBookingsByCountId, selectOwnerKey],
+  (lines, bookings, currentOwnerKey) => {
+    const lineCounts = new Map();
+    for (const { ownerKey, binId, countId } of lines) {
+      if (
+        ownerKey === currentOwnerKey &&
+        countId !== null &&
+        !bookings.has(countId)
+      ) {
+        lineCounts.set(binId, (lineCounts.get(binId) ?? 0) + 1);
+      }
+    }
+    return lineCounts;
+  },
+);

@@ -1,0 +1,47 @@
+import { call, getContext, put } from 'redux-saga/effects';
+
+import { runWithLock } from '../lock';
+import { deleteRecords, readRecords, writeRecords } from '../records';
+import { removeBookings, setBookings } from './slice';
+
+const KEY_PREFIX = 'booking/';
+
+// A copy with a new `localId` keeps the sequence, so one write replaces the original.
+const getStorageKey = ({ sequence }) => `${KEY_PREFIX}${sequence}`;
+
+/** Runs `saga` while no other saga is between reading bookings and storing its change. */
+export function* runWithOutboxLock(saga, ...parameters) {
+  const lock = yield getContext('outboxLock');
+  return yield call(runWithLock, lock, saga, ...parameters);
+}
+
+export function* restoreBookings() {
+  const storedBookings = yield call(readRecords, KEY_PREFIX);
+  const bookings = storedBookings
+    .sort((first, second) => first.sequence - second.sequence)
+    .map(booking =>
+      booking.state === 'sending' ? { ...booking, state: 'pending' } : booking,
+    );
+  yield put(setBookings(bookings));
+}
+
+/** Persists `bookings`, and only then shows them. Returns whether it succeeded. */
+export function* saveBookings(bookings) {
+  const isSaved = yield call(writeRecords, bookings, getStorageKey);
+  if (isSaved) {
+    yield put(setBookings(bookings));
+  }
+  return isSaved;
+}
+
+/** Shows the outcome of a request even if it cannot be persisted: a resend returns it again. */
+export function* saveOutcomes(bookings) {
+  yield call(writeRecords, bookings, getStorageKey);
+  yield put(setBookings(bookings));
+}
+
+export function* deleteBookings(bookings) {
+  if (yield call(deleteRecords, bookings, getStorageKey)) {
+    yield put(removeBookings(bookings));
+  }
+}

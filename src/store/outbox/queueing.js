@@ -1,0 +1,48 @@
+import uuid from 'react-native-uuid';
+import { call, select } from 'redux-saga/effects';
+
+import { MAX_BATCH_SIZE } from '../../domain/batching';
+import { UNSENT_STATUS } from '../../domain/booking';
+import { selectSession } from '../session/selectors';
+import { runWithOutboxLock, saveBookings } from './persistence';
+import { selectAllBookings } from './selectors';
+
+const OPTIONAL_FIELDS = {
+  countId: null,
+  targetBinId: null,
+  targetBinCode: null,
+  previousQty: null,
+  reason: null,
+  note: null,
+  stockAsOf: null,
+};
+
+/** Completes each draft to a booking of the current user. The caller holds the outbox lock. */
+export function* appendBookings(drafts) {
+  const { tenantHost, userId, displayName } = yield select(selectSession);
+  const lastSequence = (yield select(selectAllBookings)).at(-1)?.sequence ?? 0;
+  const createdAt = new Date().toISOString();
+  const batchIds = Array.from(
+    { length: Math.ceil(drafts.length / MAX_BATCH_SIZE) },
+    () => uuid.v4(),
+  );
+
+  const bookings = drafts.map((draft, index) => ({
+    ...OPTIONAL_FIELDS,
+    ...draft,
+    ...UNSENT_STATUS,
+    sequence: lastSequence + 1 + index,
+    localId: uuid.v4(),
+    batchId: batchIds[Math.floor(index / MAX_BATCH_SIZE)],
+    tenantHost,
+    userId,
+    userName: displayName,
+    createdAt,
+  }));
+  return yield call(saveBookings, bookings);
+}
+
+/** Adds all of `drafts` to the outbox, or none. Returns whether it succeeded. */
+export function* queueBookings(drafts) {
+  return yield call(runWithOutboxLock, appendBookings, drafts);
+}
