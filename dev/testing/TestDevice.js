@@ -16,6 +16,7 @@ export class TestDevice {
   constructor(server = new FakeServer()) {
     this.server = server;
     this.services = createMemoryServices({ httpAdapter: server.handleRequest });
+    server.pushServices.push(this.services.push);
   }
 
   /** Starts the app, or restarts it with only what it has stored. */

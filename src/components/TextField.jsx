@@ -15,7 +15,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A text input with its label above and its `error` below. Without `label`, pass `aria-label`. */
-export function TextField({ label, icon, trailing, error, ...inputProps }) {
+export function TextField({
+  label,
+  icon,
+  trailing,
+  error,
+  inputStyle,
+  ...inputProps
+}) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,7 +49,11 @@ export function TextField({ label, icon, trailing, error, ...inputProps }) {
           disableFullscreenUI
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {trailing}
