@@ -11,6 +11,7 @@ from accounts.models import UserSession
 from accounts.tenants import get_tenant
 from accounts.users import import_user
 from erp.errors import ErpError, InvalidCredentialsError, SessionExpiredError
+from messaging.live_updates import close_session_sockets
 
 logger = logging.getLogger(__name__)
 
@@ -43,6 +44,7 @@ def start_session(
 
 def end_session(session: UserSession) -> None:
     UserSession.objects.filter(id=session.id).delete()
+    close_session_sockets(session.id)
     # An ERP that cannot be reached lets its session expire, and nobody has its token any more.
     with suppress(ErpError), open_connector(session) as connector:
         connector.end_session()
