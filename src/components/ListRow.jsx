@@ -23,6 +23,7 @@ export function ListRow({
   hasChevron = false,
   isFirst = false,
   isLast = false,
+  isSingleLine = false,
   onPress,
   style,
   children,
@@ -30,6 +31,9 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
+  const truncation = isSingleLine
+    ? { numberOfLines: 1, ellipsizeMode: 'middle' }
+    : { numberOfLines: 2 };
 
   return (
     <Container
@@ -44,11 +48,11 @@ export function ListRow({
     >
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyBold" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyBold" color={titleColor} {...truncation}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" {...truncation}>
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { BinList } from '../../components/BinList/BinList';
+import { useBinScan } from '../../components/BinList/useBinScan';
+import { Button } from '../../components/Button';
+import { CatalogProgress } from '../../components/CatalogProgress';
 import { Screen } from '../../components/Screen';
+import { useServices } from '../../hooks/useServices';
+import { useOpenBin } from '../../navigation/useOpenBin';
+import { CameraPanel } from '../../scanner/CameraPanel';
+import { useCameraStatus } from '../../scanner/useCameraStatus';
+import { useScanner } from '../../scanner/useScanner';
+import { selectPreferences } from '../../store/preferences/selectors';
+import { selectCurrentWarehouse } from '../../store/warehouses/selectors';
 
 export function BinPickerScreen() {
-  return <Screen title="BinPicker" />;
+  const { t } = useTranslation();
+  const openBin = useOpenBin();
+  const warehouse = useSelector(selectCurrentWarehouse);
+  const usesCamera = useSelector(selectPreferences).scanMode !== 'wedge';
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  useScanner({ onScan: useBinScan(openBin) });
+
+  return (
+    <Screen
+      title={t('binPicker.title', { warehouse: warehouse.code })}
+      footer={
+        usesCamera && (
+          <CameraButton isOpen={isCameraOpen} onChange={setIsCameraOpen} />
+        )
+      }
+    >
+      {usesCamera && isCameraOpen && (
+        <CameraPanel hint={t('binPicker.scanHint')} />
+      )}
+      <BinList onSelect={openBin} />
+      <CatalogProgress />
+    </Screen>
+  );
+}
+
+function CameraButton({ isOpen, onChange }) {
+  const { t } = useTranslation();
+  const { camera } = useServices();
+  const status = useCameraStatus();
+
+  if (isOpen) {
+    return (
+      <Button
+        variant="secondary"
+        icon="close"
+        label={t('binPicker.closeCamera')}
+        onPress={() => onChange(false)}
+      />
+    );
+  }
+  if (status === 'denied') {
+    return (
+      <Button
+        variant="secondary"
+        icon="cog-outline"
+        label={t('scanner.enableCamera')}
+        onPress={() => camera.openSettings()}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="barcode-scan"
+      label={t('binPicker.scan')}
+      onPress={() => onChange(true)}
+    />
+  );
 }

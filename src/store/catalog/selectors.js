@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { buildBinIndex, searchBins } from '../../domain/binSearch';
 import { sortNaturally } from '../../domain/naturalOrder';
-import { buildScanIndex } from '../../domain/scanMatching';
+import { buildScanIndex, matchScan } from '../../domain/scanMatching';
 import { selectSession } from '../session/selectors';
 import {
   selectCurrentBinId,
@@ -41,6 +42,28 @@ export const selectIsCatalogComplete = state =>
 export const selectSortedBins = createSelector(selectBinsById, binsById =>
   sortNaturally([...binsById.values()], bin => bin.code),
 );
+
+const selectBinIndex = createSelector(selectSortedBins, buildBinIndex);
+
+const selectBinSearchResults = createSelector(
+  [selectBinIndex, (_state, query) => query],
+  searchBins,
+  // The default would keep the results of every query.
+  { memoize: lruMemoize },
+);
+
+export const selectMatchingBins = (state, query) =>
+  query.trim() === ''
+    ? selectSortedBins(state)
+    : selectBinSearchResults(state, query);
+
+const selectBinScanIndex = createSelector(selectSortedBins, bins =>
+  buildScanIndex({ items: [], bins }),
+);
+
+/** Returns the id of the bin whose code or label is `code`, or null. */
+export const selectScannedBinId = (state, code) =>
+  matchScan(selectBinScanIndex(state), code).binId ?? null;
 
 export const selectCurrentBin = state =>
   selectBinsById(state).get(selectCurrentBinId(state)) ?? null;
@@ -102,6 +125,10 @@ export const selectCatalogDownload = createSelector(
   ],
   (download, isComplete, progress) => ({ ...download, isComplete, progress }),
 );
+
+export const selectIsLoadingBins = state =>
+  !selectIsCatalogRestored(state) ||
+  (state.catalog.download.isRunning && selectBinsById(state).size === 0);
 
 /** Returns `{isLoading, error}` for the stock of the current bin. */
 export function selectBinRefresh(state) {

@@ -1,0 +1,91 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import {
+  selectBinsById,
+  selectMatchingBins,
+} from '../../store/catalog/selectors';
+import { selectUnbookedCountsByBinId } from '../../store/counts/selectors';
+import { spacing } from '../../theme';
+import { contentStyles } from '../contentStyles';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../SearchField';
+import { BinRows } from './BinRows';
+import { NoBins } from './NoBins';
+import { UnbookedBins } from './UnbookedBins';
+import { useBinScan } from './useBinScan';
+
+/**
+ * The searchable bins of the open warehouse. `onSelect` receives a bin id.
+ * Without `selectedBinId`, the bins with unbooked counts come first.
+ */
+export function BinList({ selectedBinId = null, onSelect }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const searchText = useDeferredValue(query).trim();
+  const hasBins = useSelector(state => selectBinsById(state).size > 0);
+  const bins = useSelector(state => selectMatchingBins(state, searchText));
+  const scanBin = useBinScan(onSelect);
+
+  function renderBins() {
+    if (bins.length === 0) {
+      return (
+        <EmptyState
+          icon="magnify"
+          title={t('binPicker.noMatch', { query: searchText })}
+          text={t('binPicker.noMatchText')}
+        />
+      );
+    }
+    if (searchText !== '') {
+      // A new key starts each query's results at the top.
+      return <BinRows key={searchText} bins={bins} onSelect={onSelect} />;
+    }
+    return selectedBinId === null ? (
+      <GroupedBinRows bins={bins} onSelect={onSelect} />
+    ) : (
+      <BinRows bins={bins} selectedBinId={selectedBinId} onSelect={onSelect} />
+    );
+  }
+
+  if (!hasBins) {
+    return <NoBins />;
+  }
+  return (
+    <View style={styles.container}>
+      <View style={[contentStyles.list, styles.search]}>
+        <SearchField
+          placeholder={t('binPicker.search')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={event => scanBin(event.nativeEvent.text)}
+        />
+      </View>
+      {renderBins()}
+    </View>
+  );
+}
+
+function GroupedBinRows({ bins, onSelect }) {
+  const unbookedCounts = useSelector(selectUnbookedCountsByBinId);
+  const unbookedBins = bins.filter(({ id }) => unbookedCounts.has(id));
+  const otherBins = bins.filter(({ id }) => !unbookedCounts.has(id));
+
+  if (unbookedBins.length === 0 || otherBins.length === 0) {
+    return <BinRows bins={bins} onSelect={onSelect} />;
+  }
+  return (
+    <BinRows
+      bins={otherBins}
+      header={<UnbookedBins bins={unbookedBins} onSelect={onSelect} />}
+      onSelect={onSelect}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  search: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { contentStyles } from '../contentStyles';
+import { getRowPosition } from '../ListRow';
+import { BinRow, useBinRowHeight } from './BinRow';
+
+/** A virtualized list of `bins` below `header`. It scrolls to the selected bin. */
+export function BinRows({ bins, header, selectedBinId, onSelect }) {
+  const list = useRef(null);
+  const rowHeight = useBinRowHeight();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const selectedIndex = bins.findIndex(({ id }) => id === selectedBinId);
+
+  useEffect(() => {
+    if (selectedIndex !== -1 && contentHeight > 0) {
+      list.current.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [selectedIndex, contentHeight]);
+
+  return (
+    <FlatList
+      ref={list}
+      data={bins}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={[contentStyles.list, styles.content]}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      windowSize={7}
+      getItemLayout={(_bins, index) => ({
+        index,
+        length: rowHeight,
+        offset: headerHeight + index * rowHeight,
+      })}
+      ListHeaderComponent={
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+      }
+      renderItem={({ item: bin, index }) => (
+        <BinRow
+          bin={bin}
+          isSelected={index === selectedIndex}
+          onSelect={onSelect}
+          {...getRowPosition(index, bins.length)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 0 } });

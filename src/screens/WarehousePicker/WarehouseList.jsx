@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Badge } from '../../components/Badge';
+import { contentStyles } from '../../components/contentStyles';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { getRowPosition, ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/SearchField';
+import { sortNaturally } from '../../domain/naturalOrder';
+import { normalizeSearchText } from '../../domain/searchText';
+import { selectCurrentWarehouseId } from '../../store/warehouses/selectors';
+import { spacing } from '../../theme';
+
+function searchWarehouses(warehouses, query) {
+  const words = normalizeSearchText(query).split(/\s+/);
+  const matches = warehouses.filter(({ code, name }) => {
+    const text = normalizeSearchText(`${code} ${name}`);
+    return words.every(word => text.includes(word));
+  });
+  return sortNaturally(matches, ({ code }) => code);
+}
+
+export function WarehouseList({ warehouses, onSelect }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const lastUsedId = useSelector(selectCurrentWarehouseId);
+  const matches = searchWarehouses(warehouses, query);
+
+  function renderWarehouse({ item: { id, code, name }, index }) {
+    const isLastUsed = id === lastUsedId;
+    return (
+      <ListRow
+        title={name}
+        subtitle={code}
+        leading={
+          <IconTile icon="warehouse" tone={isLastUsed ? 'info' : 'neutral'} />
+        }
+        trailing={
+          isLastUsed && (
+            <View style={styles.badge}>
+              <Badge
+                tone="info"
+                icon="history"
+                label={t('warehousePicker.lastUsed')}
+              />
+            </View>
+          )
+        }
+        hasChevron={!isLastUsed}
+        onPress={() => onSelect(id)}
+        {...getRowPosition(index, matches.length)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={[contentStyles.list, styles.search]}>
+        <SearchField
+          placeholder={t('warehousePicker.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {matches.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title={t('warehousePicker.noMatch', { query: query.trim() })}
+          text={t('warehousePicker.noMatchText')}
+        />
+      ) : (
+        <FlatList
+          data={matches}
+          renderItem={renderWarehouse}
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={[contentStyles.list, styles.rows]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: spacing.sm },
+  rows: { paddingTop: 0 },
+  badge: { maxWidth: '40%' },
+});
