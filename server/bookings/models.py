@@ -4,6 +4,9 @@ from django.utils import timezone
 from accounts.models import Tenant, User
 from inventory.models import Bin, Item
 
+# The primary keys of a bin and an item. Bookings that share one are booked in order.
+StockKey = tuple[int, int]
+
 
 class BookingType(models.TextChoices):
     COUNT = "count"
@@ -29,6 +32,7 @@ class Booking(models.Model):
 
     tenant = models.ForeignKey(Tenant, models.PROTECT, related_name="bookings")
     local_id = models.UUIDField()
+    batch_id = models.UUIDField(null=True)
     type = models.CharField(max_length=16, choices=BookingType)
     bin = models.ForeignKey(Bin, models.PROTECT, related_name="bookings")
     target_bin = models.ForeignKey(Bin, models.PROTECT, null=True, related_name="+")
@@ -42,12 +46,16 @@ class Booking(models.Model):
     sent_by = models.ForeignKey(User, models.PROTECT, related_name="+")
     # From the device's clock, so for display only.
     counted_at = models.DateTimeField(null=True)
+    # From the server's clock: when it read the stock that the device showed as the count began.
+    stock_as_of = models.DateTimeField(null=True)
 
     state = models.CharField(max_length=16, choices=BookingState)
     # The ERP's stock of `bin` immediately before the submission.
     system_qty = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     submission_key = models.UUIDField(null=True)
     submitted_at = models.DateTimeField(default=timezone.now)
+    # When the reconciliation task may next search the ERP for this row, if it is still sending.
+    reconcile_after = models.DateTimeField(default=timezone.now)
     erp_ref = models.TextField(blank=True)
     error = models.JSONField(null=True)
 
@@ -55,6 +63,22 @@ class Booking(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["tenant", "local_id"], name="unique_booking")
         ]
+        indexes = [
+            models.Index(fields=["bin", "item", "-submitted_at"], name="booking_history"),
+            models.Index(
+                fields=["submission_key"],
+                condition=models.Q(state=BookingState.SENDING),
+                name="booking_sending",
+            ),
+        ]
 
     def __str__(self) -> str:
         return str(self.local_id)
+
+    @property
+    def affected_bins(self) -> list[Bin]:
+        return [self.bin, self.target_bin] if self.target_bin else [self.bin]
+
+    @property
+    def stock_keys(self) -> set[StockKey]:
+        return {(bin_id, self.item_id) for bin_id in (self.bin_id, self.target_bin_id) if bin_id}

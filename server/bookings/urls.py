@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bookings.views import BookingDetailView, BookingListView
+
+urlpatterns = [
+    path("bookings", BookingListView.as_view()),
+    path("bookings/<uuid:local_id>", BookingDetailView.as_view()),
+]
