@@ -37,7 +37,7 @@
  * @property {boolean} isActive
  * @property {boolean} isTorchOn
  * @property {(codes: string[]) => void} onCodesDetected
- *   Called for each analyzed frame with the codes in view, nearest to the center first.
+ *   Called for each analyzed frame with the codes in view, nearest to the center first, or with [].
  * @property {import('react-native').ViewStyle} style
  *
  * @typedef {object} Notifications
@@ -46,6 +46,7 @@
  * @property {() => Promise<void>} openSettings
  * @property {(content: NotificationContent & {id: string}) => Promise<void>} showNotification
  * @property {(listener: () => void) => () => void} onNotificationPress
+ *   Also reports, once, a press from before the listener was added, such as one that started the app.
  * @property {(content: NotificationContent) => Promise<void>} startForegroundService
  * @property {() => Promise<void>} stopForegroundService
  *

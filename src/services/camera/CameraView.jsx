@@ -22,9 +22,9 @@ export function CameraView({ isActive, isTorchOn, onCodesDetected, style }) {
     barcodeFormats: BARCODE_FORMATS,
     outputResolution: OUTPUT_RESOLUTION,
     onBarcodeScanned(barcodes) {
-      // The result of the last frame can arrive after the session has stopped.
+      // The result of the last frame can arrive after the output was disconnected.
       const sensorSize = scannerOutput.currentResolution;
-      if (isActive && sensorSize) {
+      if (sensorSize) {
         onCodesDetected(listVisibleCodes(barcodes, sensorSize, viewSize));
       }
     },
