@@ -32,6 +32,7 @@ class RequestValidationMiddleware(MiddlewareMixin):
 
 def _accepts_json(request: HttpRequest) -> bool:
     try:
-        return request.accepts("application/json")
+        return any(accepted.sub_type in {"json", "*"} for accepted in request.accepted_types)
     except ValueError:
+        # A malformed parameter would also raise in REST framework's content negotiation.
         return False

@@ -1,0 +1,27 @@
+import json
+from unittest.mock import AsyncMock
+
+import pytest
+from channels.testing import HttpCommunicator
+
+from core.asgi import ApiHandler
+
+
+@pytest.mark.django_db
+async def test_malformed_content_type_parameter_is_refused():
+    headers = [(b"content-type", b"application/json; a*=unknown''%41")]
+
+    response = await HttpCommunicator(ApiHandler(), "GET", "/health", headers=headers).get_response(
+        10
+    )
+
+    assert (response["status"], json.loads(response["body"])["code"]) == (400, "invalid_request")
+
+
+async def test_rest_of_an_oversized_body_is_not_stored(settings):
+    settings.DATA_UPLOAD_MAX_MEMORY_SIZE = 4
+    chunk = {"type": "http.request", "body": b"abc", "more_body": True}
+    receive = AsyncMock(side_effect=[chunk] * 100 + [{"type": "http.request"}])
+
+    with await ApiHandler().read_body(receive) as body_file:
+        assert body_file.read() == b"abcabc"
