@@ -1,5 +1,6 @@
 import asyncio
 import json
+from functools import partial
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -8,7 +9,9 @@ from django.db import DatabaseError
 from django.utils import timezone
 
 from accounts.models import UserSession
+from accounts.sign_in import refresh_stale_permissions
 from accounts.tokens import find_session
+from erp.errors import SessionExpiredError
 from inventory.models import Warehouse
 from messaging.broadcast import get_session_group, get_warehouse_group
 
@@ -26,11 +29,16 @@ class AccessDeniedError(Exception):
         self.close_code = close_code
 
 
-@database_sync_to_async
+# In the shared thread, a slow ERP would delay the events of every socket.
+@partial(database_sync_to_async, thread_sensitive=False)
 def authorize_socket(token: str, warehouse_id: str) -> tuple[UserSession, Warehouse]:
     session = find_session(token)
     if session is None:
         raise AccessDeniedError(CLOSE_CODE_SESSION_EXPIRED)
+    try:
+        refresh_stale_permissions(session)
+    except SessionExpiredError as error:
+        raise AccessDeniedError(CLOSE_CODE_SESSION_EXPIRED) from error
     warehouse = session.user.warehouses.filter(erp_id=warehouse_id).first()
     if warehouse is None:
         raise AccessDeniedError(CLOSE_CODE_PERMISSION_DENIED)
