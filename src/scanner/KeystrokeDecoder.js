@@ -1,146 +1,104 @@
-/* global performance */
 import { SECOND_MS } from '../domain/duration';
+import { MAX_QUANTITY } from '../domain/quantity';
+import { getMonotonicTime } from './getMonotonicTime';
+import {
+  KEY_DELAY_MS,
+  KeystrokeBuffer,
+  SUFFIX_PATTERN,
+} from './KeystrokeBuffer';
 
-// Nobody types BURST_MIN_LENGTH keys in a row with gaps of at most BURST_MAX_GAP_MS.
-const BURST_MAX_GAP_MS = 50;
-const BURST_MIN_LENGTH = 3;
-// A key is held back for this time, because it can be the first character of a scan.
-export const KEY_DELAY_MS = 200;
 // A scan that stalls for this time has ended without a suffix.
-export const SCAN_TIMEOUT_MS = SECOND_MS;
+const SCAN_TIMEOUT_MS = SECOND_MS;
 const TYPED_CODE_TIMEOUT_MS = 10 * SECOND_MS;
-// One digit more than the largest quantity has.
-const MIN_GTIN_LENGTH = 8;
 
-const SUFFIX_PATTERN = /[\t\n\r]/;
 const KEYPAD_TEXT_PATTERN = /^[\d.,+*]*$/;
+const MAX_QUANTITY_LENGTH = String(MAX_QUANTITY).length;
 
-/** Separates a hardware scanner's keystrokes from a person's, by their timing. */
+/** Turns the wedge input's keystrokes into scans and keypad keys. */
 export class KeystrokeDecoder {
-  text = '';
-  // The arrival time of each character of `text`.
-  times = [];
   lastScanTime = -Infinity;
   timer = null;
 
-  /**
-   * @param {object} listener
-   * @param {(code: string) => void} listener.onScan
-   * @param {(key: string) => void} listener.onKey
-   * @param {() => boolean} listener.acceptsKeys While false, typed text and Enter is a scan.
-   * @param {(code: string) => boolean} listener.isKnownCode Decides where timing cannot.
-   */
-  constructor(listener) {
-    this.listener = listener;
+  /** @param {import('./ScanRouter').ScanRouter} router */
+  constructor(router) {
+    this.router = router;
+    this.buffer = new KeystrokeBuffer(code => router.isKnownCode(code));
   }
 
   addText(text) {
-    const time = performance.now();
-    for (const character of text.split('')) {
-      if (SUFFIX_PATTERN.test(character)) {
-        this.pressEnter();
-      } else {
-        this.text += character;
-        this.times.push(time);
-      }
+    const [firstPart, ...partsAfterSuffix] = text.split(SUFFIX_PATTERN);
+    this.buffer.addText(firstPart);
+    for (const part of partsAfterSuffix) {
+      this.pressEnter();
+      this.buffer.addText(part);
     }
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.flushText(), this.getTimeout());
   }
 
   pressBackspace() {
-    if (this.listener.acceptsKeys()) {
+    if (this.router.acceptsKeys()) {
       this.flushText();
-      this.listener.onKey('Backspace');
+      this.router.sendKey('Backspace');
     } else {
-      this.text = this.text.slice(0, -1);
-      this.times.pop();
+      this.buffer.pressBackspace();
     }
   }
 
   pressEnter() {
-    const time = performance.now();
-    const scanStart = this.findScanStart([...this.times, time]);
-    const isTyped = scanStart === this.text.length;
-    this.emitText(isTyped && this.isTypedCode() ? 0 : scanStart);
     // A suffix can be two keys, such as CR and LF.
-    const isSuffix = time - this.lastScanTime < KEY_DELAY_MS;
-    if (!isSuffix && this.listener.acceptsKeys()) {
-      this.listener.onKey('Enter');
+    const isAfterScan = getMonotonicTime() - this.lastScanTime < KEY_DELAY_MS;
+    const code =
+      this.buffer.findScan({ hasSuffix: true }) || this.findTypedCode();
+    this.sendText(code);
+    if (code === '' && !isAfterScan) {
+      this.router.sendKey('Enter');
     }
   }
 
-  /** Emits the pending text without an Enter: after a timeout, or a Tab that moved the focus. */
+  /** Sends the pending text without an Enter: after a timeout, or a Tab that moved the focus. */
   flushText() {
-    this.emitText(this.findScanStart(this.times));
+    this.sendText(this.buffer.findScan({ hasSuffix: false }));
   }
 
   clearText() {
     clearTimeout(this.timer);
-    this.text = '';
-    this.times = [];
+    this.buffer.clearText();
   }
 
-  emitText(scanStart) {
-    const typedText = this.text.slice(0, scanStart);
-    const code = this.text.slice(scanStart);
+  /** Sends `code`, which is the end of the pending text, as a scan, and the text before it as keys. */
+  sendText(code) {
+    const { text } = this.buffer;
+    const typedText = text.slice(0, text.length - code.length);
     this.clearText();
-    if (this.listener.acceptsKeys() && KEYPAD_TEXT_PATTERN.test(typedText)) {
-      [...typedText].forEach(key => this.listener.onKey(key));
+    if (KEYPAD_TEXT_PATTERN.test(typedText)) {
+      [...typedText].forEach(key => this.router.sendKey(key));
     }
     if (code.trim() !== '') {
-      this.listener.onScan(code);
-      this.lastScanTime = performance.now();
+      this.router.sendScan(code);
+      this.lastScanTime = getMonotonicTime();
     }
   }
 
   getTimeout() {
-    if (findBurstStart(this.times) !== -1) {
+    if (this.buffer.hasBurst()) {
       return SCAN_TIMEOUT_MS;
     }
-    if (!this.listener.acceptsKeys()) {
+    if (!this.router.acceptsKeys()) {
       return TYPED_CODE_TIMEOUT_MS;
     }
-    return KEYPAD_TEXT_PATTERN.test(this.text) ? KEY_DELAY_MS : SCAN_TIMEOUT_MS;
+    return KEYPAD_TEXT_PATTERN.test(this.buffer.text)
+      ? KEY_DELAY_MS
+      : SCAN_TIMEOUT_MS;
   }
 
-  /** Returns the index in `text` at which a scan starts, or the length of `text`. */
-  findScanStart(times) {
-    let index = findBurstStart(times);
-    if (index === -1) {
-      return this.text.length;
-    }
-    // The characters before a burst were either typed, or are the start of a scan that stalled.
-    if (index === 0 || this.listener.isKnownCode(this.text.slice(index))) {
-      return index;
-    }
-    if (this.listener.isKnownCode(this.text)) {
-      return 0;
-    }
-    while (index > 0 && times[index] - times[index - 1] < KEY_DELAY_MS) {
-      index -= 1;
-    }
-    return index;
-  }
-
-  isTypedCode() {
-    const { text, listener } = this;
-    return (
-      !listener.acceptsKeys() ||
+  /** Returns the pending text if it cannot be meant for a keypad, or ''. */
+  findTypedCode() {
+    const { text } = this.buffer;
+    const isCode =
+      !this.router.acceptsKeys() ||
       !KEYPAD_TEXT_PATTERN.test(text) ||
-      (text.length >= MIN_GTIN_LENGTH && listener.isKnownCode(text))
-    );
+      (text.length > MAX_QUANTITY_LENGTH && this.router.isKnownCode(text));
+    return isCode ? text : '';
   }
-}
-
-function findBurstStart(times) {
-  let start = 0;
-  for (let index = 1; index < times.length; index += 1) {
-    if (times[index] - times[index - 1] > BURST_MAX_GAP_MS) {
-      start = index;
-    } else if (index - start + 1 >= BURST_MIN_LENGTH) {
-      return start;
-    }
-  }
-  return -1;
 }

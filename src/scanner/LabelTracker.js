@@ -1,9 +1,9 @@
-/* global performance */
 import { parseGtin, parseUpcE } from '../domain/gtin';
 import { parseScanText } from '../domain/scanText';
+import { getMonotonicTime } from './getMonotonicTime';
 
 // A decoder misses frames, so a label has left the view only after it was absent for this time.
-export const ABSENCE_TIMEOUT_MS = 700;
+const ABSENCE_TIMEOUT_MS = 700;
 // A longer gap means that the camera or the app was paused, which says nothing about the label.
 const MAX_FRAME_INTERVAL_MS = 250;
 // A camera that has just started reads nothing until it has focused.
@@ -47,7 +47,7 @@ export class LabelTracker {
   }
 
   updateScannedLabels(visibleKeys) {
-    const time = performance.now();
+    const time = getMonotonicTime();
     const elapsedMs = Math.min(
       time - this.lastFrameTime,
       MAX_FRAME_INTERVAL_MS,

@@ -25,7 +25,7 @@ export class ScanRouter {
     return (prompt[0] ?? screen[0])?.current ?? {};
   }
 
-  onScan(code) {
+  sendScan(code) {
     const { onScan } = this.getHandlers();
     if (onScan) {
       onScan(code);
@@ -37,7 +37,7 @@ export class ScanRouter {
     }
   }
 
-  onKey(key) {
+  sendKey(key) {
     this.getHandlers().onKey?.(key);
   }
 

@@ -36,7 +36,7 @@ export function Viewfinder({ hint, isPermitted }) {
       // Frames that were already being analyzed still arrive after the camera was stopped.
       const code = isActive ? labelTracker.processFrame(codes) : null;
       if (code !== null) {
-        router.onScan(code);
+        router.sendScan(code);
       }
     },
     [isActive, labelTracker, router],

@@ -1,4 +1,5 @@
 import { createRef } from 'react';
+import { Keyboard } from 'react-native';
 
 // When the focus moves to a text field, the previous input's blur arrives before that field's focus.
 const FOCUS_DELAY_MS = 30;
@@ -18,8 +19,16 @@ export class WedgeFocus {
     };
   }
 
+  /** Blurs the text field that has the focus, which also hides the soft keyboard. */
+  blurTextField() {
+    if (this.pauseCount > 0) {
+      Keyboard.dismiss();
+    }
+  }
+
   /** Focuses the wedge input, also if a text field has the focus. */
   takeFocus() {
+    this.blurTextField();
     this.inputRef.current?.focus();
   }
 

@@ -14,14 +14,14 @@ function findInsertion(shorterText, longerText) {
 }
 
 /**
- * Passes the keystrokes that changed an input's text to a `KeystrokeDecoder`.
+ * Passes the keystrokes that changed an input's text to a `KeystrokeDecoder` or `KeystrokeBuffer`.
  * They are derived from the text because Android does not report hardware keys to `onKeyPress`.
  */
-export function decodeTextChange(decoder, previousText, text) {
+export function decodeTextChange(target, previousText, text) {
   if (findInsertion(text, previousText)?.length === 1) {
-    decoder.pressBackspace();
+    target.pressBackspace();
   } else {
     // Without an insertion, the previous text was cleared or typed over.
-    decoder.addText(findInsertion(previousText, text) ?? text);
+    target.addText(findInsertion(previousText, text) ?? text);
   }
 }

@@ -11,14 +11,24 @@ import { ScannerContext } from './ScannerContext';
  *   character of a scan. Without it, slowly typed text and Enter is a scan.
  */
 
-/** Receives scans while the screen is focused and shows no prompt. @param {ScannerHandlers} handlers */
+/**
+ * Receives scans while the screen is focused and shows no prompt.
+ * @param {ScannerHandlers} handlers
+ */
 export function useScanner(handlers) {
   useScanReceiver('screen', handlers);
 }
 
-/** Receives scans instead of the screen and of older prompts. @param {ScannerHandlers} handlers */
+/**
+ * Receives scans instead of the screen and of older prompts.
+ * @param {ScannerHandlers} handlers
+ */
 export function usePromptScanner(handlers) {
+  const { wedgeFocus } = useContext(ScannerContext);
   useScanReceiver('prompt', handlers);
+
+  // A text field behind the prompt would otherwise receive the scans.
+  useLayoutEffect(() => wedgeFocus.blurTextField(), [wedgeFocus]);
 }
 
 function useScanReceiver(layer, handlers) {

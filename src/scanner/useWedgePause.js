@@ -3,13 +3,19 @@ import { useContext, useLayoutEffect } from 'react';
 
 import { ScannerContext } from './ScannerContext';
 
-/** Lets a text field keep the focus while `isPaused`, unless its screen is hidden. */
+/** Lets a text field keep the focus while `isPaused`, until its screen is hidden. */
 export function useWedgePause(isPaused) {
   const { wedgeFocus } = useContext(ScannerContext);
   const isScreenFocused = useIsFocused();
 
   useLayoutEffect(
-    () => (isPaused && isScreenFocused ? wedgeFocus.startPause() : undefined),
-    [isPaused, isScreenFocused, wedgeFocus],
+    () => (isPaused ? wedgeFocus.startPause() : undefined),
+    [isPaused, wedgeFocus],
   );
+
+  useLayoutEffect(() => {
+    if (isPaused && !isScreenFocused) {
+      wedgeFocus.takeFocus();
+    }
+  }, [isPaused, isScreenFocused, wedgeFocus]);
 }

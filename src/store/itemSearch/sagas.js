@@ -1,1 +1,38 @@
-export function* watchItemSearch() {}
+import { call, delay, put, select, takeLatest } from 'redux-saga/effects';
+
+import { serializeError } from '../../api/ApiError';
+import { fetchItems } from '../../api/items';
+import { selectCatalogKey } from '../catalog/selectors';
+import { addItems } from '../catalog/slice';
+import { callApi } from '../effects';
+import { selectCurrentBinId } from '../warehouses/selectors';
+import { selectNeedsServerSearch } from './selectors';
+import { failServerSearch, finishServerSearch, searchServer } from './slice';
+
+const DEBOUNCE_MS = 250;
+
+// The items join the offline copy, so that one search ranks them and a line can refer to them.
+function* addMatchingItems(query) {
+  const catalogKey = yield select(selectCatalogKey);
+  const binId = yield select(selectCurrentBinId);
+  yield delay(DEBOUNCE_MS);
+  const items = yield call(callApi, fetchItems, { query, binId });
+  if (catalogKey === (yield select(selectCatalogKey))) {
+    yield put(addItems(items));
+  }
+}
+
+function* handleServerSearch({ payload: query }) {
+  try {
+    if (yield select(selectNeedsServerSearch)) {
+      yield call(addMatchingItems, query);
+    }
+    yield put(finishServerSearch());
+  } catch (error) {
+    yield put(failServerSearch(serializeError(error)));
+  }
+}
+
+export function* watchItemSearch() {
+  yield takeLatest(searchServer, handleServerSearch);
+}
