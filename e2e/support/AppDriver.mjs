@@ -71,4 +71,45 @@ export class AppDriver {
     await lastCatalogPage;
     await expect(this.getText('W01 – Choose a bin')).toBeVisible();
   }
+
+  /** Signs in, opens a bin of W01 by its label and waits for its current stock. */
+  async openBin(binCode = 'B-07', username = 'operator') {
+    await this.openWarehouse(username);
+    const stockResponse = this.page.waitForResponse(/\/bins\/.+\/stock/);
+    await this.scanCode(binCode);
+    await (await stockResponse).finished();
+    await expect(this.getButton(`Change bin: ${binCode}`)).toBeVisible();
+  }
+
+  /** A line's name is "description, item number, count, state", then its system quantity. */
+  getLine(itemNumber) {
+    return this.getField(new RegExp(`, ${itemNumber}, `));
+  }
+
+  async expectLine(itemNumber, expectedText, options) {
+    await expect(this.getLine(itemNumber)).toHaveAccessibleName(
+      new RegExp(`, ${expectedText},`),
+      options,
+    );
+  }
+
+  /** Opens the keypad of a line on a phone or a handheld. */
+  async openKeypad(itemNumber) {
+    await this.getLine(itemNumber).click();
+    await this.pressButton(/^(Enter a quantity|Edit quantity)/);
+  }
+
+  async countItem(itemNumber, quantity) {
+    await this.openKeypad(itemNumber);
+    for (const key of String(quantity)) {
+      await this.pressButton(key === '.' ? 'Decimal point' : key);
+    }
+    await this.pressButton('Save count');
+  }
+
+  /** Counts an item and presses "Book line". A large difference then awaits its confirmation. */
+  async bookItem(itemNumber, quantity) {
+    await this.countItem(itemNumber, quantity);
+    await this.pressButton('Book line');
+  }
 }

@@ -74,6 +74,7 @@ export function createFormatters({ i18n, language, device }) {
 
   return {
     locale,
+    decimalSign: formatNumber(0.5).charAt(1),
     formatNumber,
     formatDifference,
     formatUnit,

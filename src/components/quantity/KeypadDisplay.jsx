@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { evaluateEntry, hasOperator } from '../../domain/keypadEntry';
+import { calculateDifference } from '../../domain/quantity';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStyleHook, radii, spacing } from '../../theme';
+import { Difference } from '../Difference';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { BLANK_QUANTITY, LargeQuantity } from './LargeQuantity';
+
+/** Shows the item, the typed `entry` with its result, and the difference from `referenceQty`. */
+export function KeypadDisplay({ item, details, referenceQty = null, entry }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { decimalSign, formatNumber } = useFormatters();
+  const { quantity, error } = evaluateEntry(entry, item.unit);
+  const isCalculation = hasOperator(entry);
+  const typedText = entry.expression
+    .replace(/\./g, decimalSign)
+    .replace(/\*/g, ' × ')
+    .replace(/\+/g, ' + ');
+  const resultText = quantity === null ? '' : formatNumber(quantity);
+
+  return (
+    <View>
+      <View style={styles.heading}>
+        <View style={styles.fill}>
+          <Text role="heading" variant="bodyBold" numberOfLines={2}>
+            {item.description}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {details}
+          </Text>
+        </View>
+        {quantity !== null && referenceQty !== null && (
+          <Difference
+            variant="screenTitle"
+            value={calculateDifference(referenceQty, quantity)}
+          />
+        )}
+      </View>
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        style={[styles.field, error && styles.invalidField]}
+      >
+        <Text
+          variant="screenTitle"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          style={styles.fill}
+        >
+          {isCalculation && typedText}
+        </Text>
+        <LargeQuantity
+          text={(isCalculation ? resultText : typedText) || BLANK_QUANTITY}
+          unit={item.unit}
+          color={error ? 'error' : 'text'}
+        />
+      </View>
+      <View aria-live="assertive" style={styles.errorRow}>
+        {error && (
+          <>
+            <Icon name="alert-circle" size={16} color="error" />
+            <Text variant="badge" color="error" style={styles.fill}>
+              {t(`keypad.errors.${error}`)}
+            </Text>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  fill: { flex: 1 },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 68,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.field,
+  },
+  invalidField: { borderColor: colors.error },
+  // The row keeps its height without an error, so that the keys do not move.
+  errorRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: spacing.xl,
+    paddingHorizontal: spacing.xs,
+  },
+}));

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { applyKey, createEntry, evaluateEntry } from '../../domain/keypadEntry';
+import { useLayout } from '../../hooks/useLayout';
+import { playFeedback, showToast } from '../../store/feedback/slice';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { KeypadDisplay } from './KeypadDisplay';
+import { KeypadKeys } from './KeypadKeys';
+import { useKeypadEntry } from './useKeypadEntry';
+
+/**
+ * Asks for a quantity of `item`. Saving calls `onSave(quantity)` and then `onClose()`.
+ * With `isBlankAllowed`, a blank entry is saved as null.
+ * With `onScan`, a scan saves the typed quantity and is then passed on.
+ */
+export function KeypadSheet({
+  item,
+  details = item.number,
+  referenceQty,
+  initialQty,
+  isBlankAllowed = false,
+  saveLabel,
+  onSave,
+  onClose,
+  onScan,
+}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { isHandheld } = useLayout();
+  const { entry, getEntry, setEntry } = useKeypadEntry(createEntry(initialQty));
+
+  function canSave(candidate) {
+    const { quantity, error } = evaluateEntry(candidate, item.unit);
+    return error === null && (quantity !== null || isBlankAllowed);
+  }
+
+  function saveEntry() {
+    onSave(evaluateEntry(getEntry(), item.unit).quantity);
+    onClose();
+  }
+
+  function handleKey(key) {
+    if (key !== 'Enter') {
+      setEntry(applyKey(getEntry(), key));
+    } else if (canSave(getEntry())) {
+      saveEntry();
+    }
+  }
+
+  function handleScan(code) {
+    if (canSave(getEntry())) {
+      saveEntry();
+      onScan(code);
+    } else {
+      dispatch(playFeedback('error'));
+      dispatch(showToast({ tone: 'error', textKey: 'keypad.scanNotCounted' }));
+    }
+  }
+
+  return (
+    <Sheet
+      label={t('keypad.title')}
+      isFullScreen={isHandheld}
+      onClose={onClose}
+      onKey={handleKey}
+      onScan={onScan && handleScan}
+      secondaryAction={
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onClose}
+        />
+      }
+      primaryAction={
+        <Button
+          label={saveLabel}
+          disabled={!canSave(entry)}
+          onPress={() => handleKey('Enter')}
+        />
+      }
+    >
+      <View style={isHandheld && styles.wrappingRow}>
+        <View style={isHandheld && styles.column}>
+          <KeypadDisplay
+            item={item}
+            details={details}
+            referenceQty={referenceQty}
+            entry={entry}
+          />
+        </View>
+        <View style={isHandheld && styles.column}>
+          <KeypadKeys unit={item.unit} onKey={handleKey} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+// In a low, wide window, such as a phone in landscape, the keys stand beside the display.
+const styles = StyleSheet.create({
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+  },
+  column: { flexGrow: 1, flexBasis: 240 },
+});
