@@ -17,12 +17,7 @@ export function buildSearchIndex({ items, scanIndex }) {
     item,
     text: normalizeSearchText(` ${item.number} ${item.description}`),
   }));
-  const blocks = [];
-  for (let start = 0; start < entries.length; start += BLOCK_SIZE) {
-    const blockEntries = entries.slice(start, start + BLOCK_SIZE);
-    const text = blockEntries.map(entry => entry.text).join('');
-    blocks.push({ entries: blockEntries, text });
-  }
+  const blocks = buildBlocks(entries);
   return {
     scanIndex,
     blocks,
@@ -46,12 +41,26 @@ export function searchItems(searchIndex, query, binItemIds = []) {
       ? terms.map(term => [term])
       : correctTerms(searchIndex, terms);
   if (terms.length > 0) {
-    addMatchingEntries(entries, searchIndex, spellingLists, binItemIds);
+    const binEntries = binItemIds
+      .map(itemId => searchIndex.entriesById.get(itemId))
+      .filter(entry => entry !== undefined);
+    addMatchingEntries(entries, buildBlocks(binEntries), spellingLists);
+    addMatchingEntries(entries, searchIndex.blocks, spellingLists);
   }
   return {
     items: [...entries].slice(0, MAX_SEARCH_RESULTS).map(({ item }) => item),
     hasMore: entries.size > MAX_SEARCH_RESULTS,
   };
+}
+
+function buildBlocks(entries) {
+  const blocks = [];
+  for (let start = 0; start < entries.length; start += BLOCK_SIZE) {
+    const blockEntries = entries.slice(start, start + BLOCK_SIZE);
+    const text = blockEntries.map(entry => entry.text).join('');
+    blocks.push({ entries: blockEntries, text });
+  }
+  return blocks;
 }
 
 function splitQuery(query) {
@@ -93,26 +102,25 @@ function createMatcher(spellingLists) {
     );
 }
 
-// Matches at the start of words come before matches inside words: "nut" before "walnut".
-function addMatchingEntries(entries, searchIndex, spellingLists, binItemIds) {
-  const matchers = [
-    createMatcher(spellingLists.map(list => list.map(word => ` ${word}`))),
-    createMatcher(spellingLists),
-  ];
-  const [, isMatch] = matchers;
-  const binEntries = binItemIds
-    .map(itemId => searchIndex.entriesById.get(itemId))
-    .filter(entry => entry !== undefined && isMatch(entry));
-  const blocks = searchIndex.blocks.filter(isMatch);
-
-  for (const matcher of matchers) {
-    binEntries.filter(matcher).forEach(entry => entries.add(entry));
-  }
-  for (const matcher of matchers) {
-    for (const block of blocks) {
-      if (entries.size <= MAX_SEARCH_RESULTS && matcher(block)) {
-        block.entries.filter(matcher).forEach(entry => entries.add(entry));
+/** Adds the matches in `blocks`. Those at the start of words come first: "nut" before "walnut". */
+function addMatchingEntries(entries, blocks, spellingLists) {
+  const isMatch = createMatcher(spellingLists);
+  const isWordStartMatch = createMatcher(
+    spellingLists.map(spellings => spellings.map(spelling => ` ${spelling}`)),
+  );
+  const otherMatches = [];
+  for (const block of blocks) {
+    const matcher =
+      otherMatches.length > MAX_SEARCH_RESULTS ? isWordStartMatch : isMatch;
+    if (entries.size <= MAX_SEARCH_RESULTS && matcher(block)) {
+      for (const entry of block.entries.filter(matcher)) {
+        if (isWordStartMatch(entry)) {
+          entries.add(entry);
+        } else {
+          otherMatches.push(entry);
+        }
       }
     }
   }
+  otherMatches.forEach(entry => entries.add(entry));
 }

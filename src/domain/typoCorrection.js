@@ -4,7 +4,7 @@ const WORD_PATTERN = /[a-z\u00c0-\u1fff]{3,}/g;
 // A term with a digit is a number or a barcode, for which a near miss is another item.
 const CORRECTABLE_TERM_PATTERN = /^[a-z\u00c0-\u1fff]{4,32}$/;
 const MAX_CANDIDATE_COUNT = 60;
-const MAX_CORRECTION_COUNT = 3;
+const MAX_CORRECTION_COUNT = 4;
 // One error for every four letters, anywhere in a word.
 const FUSE_OPTIONS = {
   threshold: 0.25,
@@ -27,18 +27,16 @@ export function listCorrections(vocabulary, term) {
     return [];
   }
   const candidates = listCandidates(vocabulary, term);
-  // fuse.js counts two swapped letters as two errors, which is too many for a short word.
-  const transpositions = listTranspositions(term).filter(transposition =>
-    candidates.some(word => word.includes(transposition)),
-  );
   const results = new Fuse(candidates, FUSE_OPTIONS).search(term);
   const closestWords = results
     .filter(({ score }) => score === results[0].score)
     .map(({ item }) => item);
-  return [...new Set([...transpositions, ...closestWords])].slice(
-    0,
-    MAX_CORRECTION_COUNT,
-  );
+  // fuse.js counts two swapped letters as two errors, which is too many for a short word.
+  const transpositions = listTranspositions(term);
+  const isCorrection = word =>
+    closestWords.includes(word) ||
+    transpositions.some(transposition => word.includes(transposition));
+  return candidates.filter(isCorrection).slice(0, MAX_CORRECTION_COUNT);
 }
 
 function listTranspositions(term) {
