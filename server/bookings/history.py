@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from bookings.models import Booking, BookingState, BookingType
+from bookings.queries import get_bookings_affecting
 from erp.connector import ErpConnector
 from erp.values import ErpMovement
 
@@ -66,8 +67,5 @@ def _get_history_start(
 
 
 def _filter_booked(drafts: Sequence[Booking]) -> QuerySet[Booking]:
-    return Booking.objects.filter(
-        bin__in={draft.bin_id for draft in drafts},
-        item__in={draft.item_id for draft in drafts},
-        state=BookingState.BOOKED,
-    )
+    bookings = get_bookings_affecting({draft.bin for draft in drafts}, BookingState.BOOKED)
+    return bookings.filter(item__in=[draft.item_id for draft in drafts])

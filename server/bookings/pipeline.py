@@ -7,8 +7,8 @@ from bookings.errors import BinBusyError
 from bookings.grouping import group_drafts
 from bookings.history import read_histories
 from bookings.locks import lock_affected_bins
-from bookings.models import Booking, StockKey
-from bookings.queries import get_stored_bookings, get_unresolved_bookings
+from bookings.models import Booking, BookingState, StockKey
+from bookings.queries import get_bookings_affecting, get_stored_bookings
 from bookings.records import reject_invalid
 from bookings.stock import read_stock
 from bookings.stock_checks import check_against_stock
@@ -23,7 +23,7 @@ def book_drafts(connector: ErpConnector, drafts: Sequence[Booking]) -> None:
     blocked_keys: set[StockKey] = set()
     for group in group_drafts(_remove_repeats(drafts)):
         with lock_affected_bins(group) as bins:
-            for booking in get_unresolved_bookings(bins):
+            for booking in get_bookings_affecting(bins, BookingState.SENDING):
                 blocked_keys |= booking.stock_keys
             ready_drafts = []
             for draft in _remove_stored(group):

@@ -16,8 +16,6 @@ def get_stored_bookings(tenant: Tenant, local_ids: Iterable[UUID]) -> dict[UUID,
     }
 
 
-def get_unresolved_bookings(bins: Collection[Bin]) -> QuerySet[Booking]:
-    """Return the bookings into or out of `bins` that have no known outcome."""
-    return Booking.objects.filter(
-        Q(bin__in=bins) | Q(target_bin__in=bins), state=BookingState.SENDING
-    )
+def get_bookings_affecting(bins: Collection[Bin], state: BookingState) -> QuerySet[Booking]:
+    """Return the bookings in `bins` and the transfers into them."""
+    return Booking.objects.filter(Q(bin__in=bins) | Q(target_bin__in=bins), state=state)

@@ -15,7 +15,7 @@ from bookings.records import delete_unbooked, save_erp_results
 from bookings.stock import publish_stock, read_stock
 from bookings.submissions import build_erp_line
 from erp.connector import ErpConnector
-from erp.errors import UnavailableError
+from erp.errors import ErpError, UnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -32,7 +32,7 @@ def reconcile_bookings(connector: ErpConnector, bookings: QuerySet[Booking]) -> 
         try:
             _reconcile_submission(connector, submission_key)
         except (BinBusyError, UnavailableError) as error:
-            logger.info("Reconciliation of submission %s stopped: %s", submission_key, error)
+            logger.info("Submission %s was not reconciled: %s", submission_key, error)
 
 
 def _reconcile_submission(connector: ErpConnector, submission_key: UUID) -> None:
@@ -52,7 +52,15 @@ def _reconcile_submission(connector: ErpConnector, submission_key: UUID) -> None
             delete_unbooked(missing)
         if found:
             save_erp_results(found, confirmations)
-            publish_stock(read_stock(connector, found))
+            _publish_current_stock(connector, found)
+
+
+def _publish_current_stock(connector: ErpConnector, bookings: list[Booking]) -> None:
+    """Read the stock again, since it can have moved after `bookings` were submitted."""
+    try:
+        publish_stock(read_stock(connector, bookings))
+    except ErpError as error:
+        logger.warning("The stock of bin %s was not published: %s", bookings[0].bin_id, error)
 
 
 def _get_sending_bookings(submission_key: UUID) -> list[Booking]:

@@ -1,8 +1,10 @@
+from datetime import UTC, datetime
 from typing import Any
 
+from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
-from bookings.fields import DeviceTimeField, QuantityField
+from bookings.fields import DeviceTimeField, QuantityField, UuidStringField
 from bookings.models import BookingType, CorrectionReason
 from bookings.values import Batch, Line, LineError, LineResult, MalformedLine
 from core.error_handlers import format_errors
@@ -10,12 +12,14 @@ from core.serializers import ErrorSerializer
 
 MAX_BATCH_LINES = 200
 MAX_NOTE_LENGTH = 200
+# An ERP can refuse an earlier time in a query, which would fail every line of the bin.
+MIN_STOCK_AS_OF = datetime(1970, 1, 1, tzinfo=UTC)
 
 OPTIONAL: dict[str, Any] = {"required": False, "allow_null": True}
 
 
 class LocalIdSerializer(serializers.Serializer[Any]):
-    local_id = serializers.UUIDField(help_text="The line's idempotency key.")
+    local_id = UuidStringField(help_text="The line's idempotency key.")
 
 
 class BookingLineSerializer(LocalIdSerializer):
@@ -27,7 +31,9 @@ class BookingLineSerializer(LocalIdSerializer):
     previous_qty = QuantityField(**OPTIONAL)
     reason = serializers.ChoiceField(CorrectionReason.values, **OPTIONAL)
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, **OPTIONAL)
-    stock_as_of = serializers.DateTimeField(**OPTIONAL)
+    stock_as_of = serializers.DateTimeField(
+        validators=[MinValueValidator(MIN_STOCK_AS_OF)], **OPTIONAL
+    )
     counted_at = DeviceTimeField(**OPTIONAL)
     counted_by = serializers.CharField(max_length=64, **OPTIONAL)
 
@@ -62,7 +68,7 @@ def require_fields(attrs: dict[str, Any], *field_names: str) -> None:
 
 
 class BookingBatchSerializer(serializers.Serializer[Batch]):
-    batch_id = serializers.UUIDField()
+    batch_id = UuidStringField()
     device_id = serializers.CharField(max_length=128, allow_blank=True, **OPTIONAL)
     lines = serializers.ListSerializer[Any](
         child=BookingLineSerializer(), allow_empty=False, max_length=MAX_BATCH_LINES

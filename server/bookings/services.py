@@ -9,7 +9,7 @@ from bookings.drafts import build_drafts, get_permitted_bins
 from bookings.errors import OutcomePendingError
 from bookings.models import Booking, BookingState
 from bookings.pipeline import book_drafts
-from bookings.queries import get_stored_bookings, get_unresolved_bookings
+from bookings.queries import get_bookings_affecting, get_stored_bookings
 from bookings.reconciliation import reconcile_bookings
 from bookings.results import get_line_result, get_stored_result
 from bookings.values import Batch, Line, LineError, LineResult, MalformedLine
@@ -29,9 +29,9 @@ def book_batch(session: UserSession, batch: Batch) -> list[LineResult]:
     id_errors: dict[Line, LineError] = {}
     if open_lines := _remove_final_lines(sender.tenant, lines):
         item_ids = {line.item_id for line in open_lines}
-        unresolved = get_unresolved_bookings(bins.values()).filter(item__erp_id__in=item_ids)
+        unresolved = get_bookings_affecting(bins.values(), BookingState.SENDING)
         with open_connector(session) as connector:
-            reconcile_bookings(connector, unresolved)
+            reconcile_bookings(connector, unresolved.filter(item__erp_id__in=item_ids))
             drafts, id_errors = build_drafts(connector, sender, batch, open_lines, bins)
             book_drafts(connector, drafts)
 

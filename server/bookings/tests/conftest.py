@@ -1,12 +1,21 @@
 import pytest
 
+from bookings.tests.helpers import build_count, post_with_fault
 from erp.connectors.rest.connector import RestConnector
 
 
 @pytest.fixture(autouse=True)
-def prepare_booking(transactional_db, imported_catalog, erp):
-    """Use real commits, and an ERP that books whatever it receives twice."""
+def disable_erp_deduplication(imported_catalog, erp):
+    """Make a line that the server submits twice show as two movements."""
     erp.deduplicates = False
+
+
+@pytest.fixture
+def pending_count(api_client, erp):
+    """A count that the ERP has received, but has neither answered nor committed."""
+    line = build_count()
+    post_with_fault(api_client, erp, "late_commit", line)
+    return line
 
 
 @pytest.fixture

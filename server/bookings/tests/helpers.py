@@ -8,7 +8,6 @@ from django.db.models import F
 from django.utils import timezone
 
 from bookings.models import Booking
-from inventory.models import BinStock
 
 
 def build_count(quantity=7, **fields):
@@ -47,6 +46,10 @@ def post_with_fault(client, erp, fault_mode, *lines):
     return response
 
 
+def look_up_line(client, line):
+    return client.get(f"/bookings/{line['localId']}")
+
+
 def get_results(response):
     assert response.status_code == 200, response.json()
     return response.json()["results"]
@@ -62,10 +65,6 @@ def get_outcomes(response):
 
 def get_error(response):
     return response.status_code, response.json().get("code")
-
-
-def get_copied_quantity(bin_code, item_number):
-    return BinStock.objects.get(bin__code=bin_code, item__number=item_number).system_qty
 
 
 def backdate_bookings(age):
