@@ -9,7 +9,6 @@ from accounts.authentication import AuthenticatedRequest
 from accounts.serializers import LoginSerializer, SessionSerializer
 from accounts.sign_in import end_session, start_session
 from core.serializers import describe_errors
-from messaging.live_updates import close_session_sockets
 
 
 class LoginView(APIView):
@@ -35,6 +34,5 @@ class LogoutView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """End the session of the bearer token, here and in the ERP."""
-        close_session_sockets(request.auth.id)
         end_session(request.auth)
         return Response(status=HTTPStatus.NO_CONTENT)

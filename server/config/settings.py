@@ -39,6 +39,8 @@ MIDDLEWARE = [
 ]
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
+# A batch of 200 lines with the longest notes has under 700 KB.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
 AUTH_USER_MODEL = "accounts.User"
 AUTHENTICATION_BACKENDS = ["accounts.backends.ErpBackend"]
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -61,7 +63,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 
 # A request holds a database connection while it calls the ERP, so one tenant gets half the pool.
-ERP_CONCURRENCY_PER_TENANT = max(1, DATABASE_POOL_SIZE // 2)
+ERP_CONCURRENCY_PER_TENANT = env.int(
+    "ERP_CONCURRENCY_PER_TENANT", default=max(1, DATABASE_POOL_SIZE // 2)
+)
 # Covers all ERP calls of one request. The app aborts a request after 15 s.
 ERP_TIMEOUT_SECONDS = env.float("ERP_TIMEOUT_SECONDS", default=12)
 # The longest time in which an ERP can still commit a request that it has received.

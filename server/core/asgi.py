@@ -27,6 +27,6 @@ class ApiHandler(ASGIHandler):
     def create_request(self, scope: Any, body_file: IO[bytes]) -> Any:
         try:
             return super().create_request(scope, body_file)
-        except ValueError as error:
-            # Django raises this for a malformed parameter of Content-Type.
+        except (TypeError, ValueError) as error:
+            # Django raises these for a malformed parameter of Content-Type.
             return None, handle_bad_request(None, error)

@@ -33,6 +33,6 @@ class RequestValidationMiddleware(MiddlewareMixin):
 def _accepts_json(request: HttpRequest) -> bool:
     try:
         return any(accepted.sub_type in {"json", "*"} for accepted in request.accepted_types)
-    except ValueError:
+    except (TypeError, ValueError):
         # A malformed parameter would also raise in REST framework's content negotiation.
         return False

@@ -8,8 +8,9 @@ from core.asgi import ApiHandler
 
 
 @pytest.mark.django_db
-async def test_malformed_content_type_parameter_is_refused():
-    headers = [(b"content-type", b"application/json; a*=unknown''%41")]
+@pytest.mark.parametrize("parameters", [b"a*=unknown''%41", b"a*=1; a*0=2"])
+async def test_malformed_content_type_parameter_is_refused(parameters):
+    headers = [(b"content-type", b"application/json; " + parameters)]
 
     response = await HttpCommunicator(ApiHandler(), "GET", "/health", headers=headers).get_response(
         10

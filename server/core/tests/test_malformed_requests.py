@@ -71,7 +71,9 @@ def test_other_content_type_is_refused(anonymous_client, content_type):
     assert get_error(response) == (415, "unsupported_media_type")
 
 
-@pytest.mark.parametrize("accept", ["text/html", "application/json; a*=unknown''%41"])
+@pytest.mark.parametrize(
+    "accept", ["text/html", "application/json; a*=unknown''%41", "*/*; a*=1; a*0=2"]
+)
 def test_accept_header_without_json_is_refused(anonymous_client, accept):
     response = anonymous_client.get("/health", headers={"Accept": accept})
 
