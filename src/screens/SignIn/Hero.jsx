@@ -11,16 +11,35 @@ import { Shelves } from './Shelves';
 
 const VARIANTS = {
   compact: { logoSize: 32, edge: 'bottom', edgeDepth: 20 },
-  banner: { logoSize: 48, shelfCount: 4, edge: 'bottom', edgeDepth: 72 },
-  tallBanner: { logoSize: 64, shelfCount: 5, edge: 'bottom', edgeDepth: 120 },
-  sidePane: { logoSize: 64, shelfCount: 7, edge: 'right', edgeDepth: 120 },
+  banner: {
+    logoSize: 48,
+    shelfCount: 4,
+    titleInset: 24,
+    edge: 'bottom',
+    edgeDepth: 72,
+  },
+  tallBanner: {
+    logoSize: 64,
+    shelfCount: 5,
+    titleInset: 96,
+    edge: 'bottom',
+    edgeDepth: 120,
+  },
+  sidePane: {
+    logoSize: 64,
+    shelfCount: 7,
+    titleInset: 64,
+    edge: 'right',
+    edgeDepth: 120,
+  },
 };
 
 /** The brand and the language selector. `variant` is a key of `VARIANTS`. */
 export function Hero({ variant, onOpenLanguages }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { logoSize, shelfCount, edge, edgeDepth } = VARIANTS[variant];
+  const { logoSize, shelfCount, titleInset, edge, edgeDepth } =
+    VARIANTS[variant];
   const isCompact = variant === 'compact';
   const brand = (
     <View style={styles.brand}>
@@ -47,7 +66,7 @@ export function Hero({ variant, onOpenLanguages }) {
           <LanguageButton onPress={onOpenLanguages} />
         </View>
         {!isCompact && (
-          <View style={[styles.title, { paddingHorizontal: logoSize / 2 }]}>
+          <View style={[styles.title, { paddingHorizontal: titleInset }]}>
             {brand}
             <Text color="onHeaderSecondary" style={styles.tagline}>
               {t('signIn.tagline')}
@@ -71,7 +90,11 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'flex-end',
     padding: spacing.md,
   },
-  leadingRow: { justifyContent: 'flex-start', padding: spacing.xxl },
+  leadingRow: {
+    justifyContent: 'flex-start',
+    padding: spacing.xxl,
+    paddingLeft: 64,
+  },
   title: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   brand: {
     flexDirection: 'row',

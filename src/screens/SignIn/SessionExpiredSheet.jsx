@@ -23,6 +23,7 @@ const OUTAGE_CODES = [
   'server_unavailable',
 ];
 
+/** The password field gets no automatic focus, or the next scan would be sent as the password. */
 export function SessionExpiredSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -44,20 +45,12 @@ export function SessionExpiredSheet() {
           }
           onClose={() => Keyboard.dismiss()}
           primaryAction={<SubmitButton form={form} />}
-          secondaryAction={
-            <Button
-              variant="secondary"
-              label={t('signIn.switchUser')}
-              disabled={form.isSubmitting}
-              onPress={() => dispatch(signOut())}
-            />
-          }
         >
           {outboxCount > 0 && (
             <Banner
               isInline
               tone="info"
-              icon="tray-full"
+              icon="cloud-upload-outline"
               text={t('signIn.bookingsKept', { count: outboxCount })}
             />
           )}
@@ -70,11 +63,18 @@ export function SessionExpiredSheet() {
           {OUTAGE_CODES.includes(form.error?.code) && (
             <Button
               isCompact
-              variant="text"
+              variant="secondary"
               label={t('signIn.keepCounting')}
               onPress={() => dispatch(postponeSignIn())}
             />
           )}
+          <Button
+            isCompact
+            variant="text"
+            label={t('signIn.switchUser')}
+            disabled={form.isSubmitting}
+            onPress={() => dispatch(signOut())}
+          />
         </Sheet>
       </View>
     </KeyboardAvoidingView>

@@ -10,7 +10,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { selectPreferences } from '../../store/preferences/selectors';
 import { spacing } from '../../theme';
 import { CredentialFields } from './CredentialFields';
-import { OneTimeCodeField } from './OneTimeCodeField';
+import { OneTimeCodeStep } from './OneTimeCodeStep';
 import { SignInError } from './SignInError';
 import { SubmitButton } from './SubmitButton';
 import { useSignInForm } from './useSignInForm';
@@ -32,15 +32,7 @@ export function SignInForm() {
       ]}
     >
       {form.needsOneTimeCode ? (
-        <>
-          <View style={styles.introduction}>
-            <Text role="heading" variant="sheetTitle">
-              {t('signIn.twoStepTitle')}
-            </Text>
-            <Text color="textSecondary">{t('signIn.oneTimeCodeHint')}</Text>
-          </View>
-          <OneTimeCodeField form={form} />
-        </>
+        <OneTimeCodeStep form={form} />
       ) : (
         <CredentialFields form={form} />
       )}
@@ -67,7 +59,6 @@ export function SignInForm() {
 const styles = StyleSheet.create({
   form: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.lg },
   compactForm: { gap: spacing.sm, paddingTop: spacing.sm },
-  introduction: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   action: { paddingTop: spacing.xs },
   hint: { textAlign: 'center' },
 });

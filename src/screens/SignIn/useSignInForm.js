@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -30,13 +30,10 @@ export function useSignInForm({ tenantHost, username = '' }) {
   });
   const [missingFields, setMissingFields] = useState([]);
 
-  // The one-time-code step needs the password, so it cannot outlast the form.
-  useEffect(
-    () => () => {
-      dispatch(resetSignIn());
-    },
-    [dispatch],
-  );
+  // The one-time-code step needs the password, so a new form cannot continue it.
+  useLayoutEffect(() => {
+    dispatch(resetSignIn());
+  }, [dispatch]);
 
   function setValue(name, text) {
     setValues(current => ({ ...current, [name]: text }));

@@ -3,6 +3,7 @@ import { call, put, select, takeEvery } from 'redux-saga/effects';
 import { getServices } from '../effects';
 import { reportError } from '../feedback/sagas';
 import { startSession } from '../session/slice';
+import { parseJsonOrNull } from '../startup/parseJsonOrNull';
 import { selectPreferences } from './selectors';
 import { openBin, openWarehouse, updatePreferences } from './slice';
 
@@ -11,7 +12,7 @@ const STORAGE_KEY = 'preferences';
 export function* restorePreferences() {
   const { storage } = yield getServices();
   const json = yield call([storage.records, 'getItem'], STORAGE_KEY);
-  yield put(updatePreferences(JSON.parse(json)));
+  yield put(updatePreferences(parseJsonOrNull(json)));
 }
 
 function* savePreferences() {

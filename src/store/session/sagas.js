@@ -14,6 +14,7 @@ import { MINUTE_MS } from '../../domain/duration';
 import { normalizeTenantHost } from '../../domain/tenantHost';
 import { callApi, getServices } from '../effects';
 import { reportError } from '../feedback/sagas';
+import { parseJsonOrNull } from '../startup/parseJsonOrNull';
 import { selectToken } from './selectors';
 import {
   endPostponement,
@@ -31,7 +32,7 @@ const POSTPONEMENT_MS = 5 * MINUTE_MS;
 export function* restoreSession() {
   const { secureStorage } = yield getServices();
   const json = yield call([secureStorage, 'readSecret']);
-  yield put(resumeSession(JSON.parse(json)));
+  yield put(resumeSession(parseJsonOrNull(json)));
 }
 
 function* saveSession(session) {
