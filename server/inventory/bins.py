@@ -40,15 +40,18 @@ def resolve_bin(session: UserSession, bin_id: str) -> Bin:
 
 def refresh_stale_bins(session: UserSession, warehouses: Sequence[Warehouse]) -> None:
     """Import each bin list that is missing or old. An ERP outage raises only for a missing one."""
-    with open_connector(session) as connector:
-        for warehouse in warehouses:
-            as_of = get_catalog(warehouse).bins_as_of
-            try:
-                if as_of is None or as_of < timezone.now() - MAX_BIN_LIST_AGE:
-                    import_bins(connector, warehouse)
-            except UnavailableError:
-                if as_of is None:
-                    raise
+    times = {warehouse: get_catalog(warehouse).bins_as_of for warehouse in warehouses}
+    cutoff = timezone.now() - MAX_BIN_LIST_AGE
+    stale_warehouses = [warehouse for warehouse, time in times.items() if not time or time < cutoff]
+    if not stale_warehouses:
+        return
+    try:
+        with open_connector(session) as connector:
+            for warehouse in stale_warehouses:
+                import_bins(connector, warehouse)
+    except UnavailableError:
+        if None in times.values():
+            raise
 
 
 def import_bins(connector: ErpConnector, warehouse: Warehouse) -> None:

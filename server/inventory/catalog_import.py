@@ -3,13 +3,14 @@ from datetime import timedelta
 
 import pglock
 from django.conf import settings
+from django.db import connection
 
 from accounts.erp_access import open_connector
 from accounts.models import UserSession
 from erp.errors import PermissionDeniedError, SessionExpiredError
 from inventory.bins import get_catalog, import_bins
 from inventory.items import import_items
-from inventory.models import Warehouse
+from inventory.models import Bin, BinStock, Item, Warehouse
 from inventory.stock import import_warehouse_stock
 
 logger = logging.getLogger(__name__)
@@ -50,5 +51,15 @@ def _import_catalog(session: UserSession, warehouse: Warehouse) -> None:
         import_bins(connector, warehouse)
         catalog.items_as_of = import_items(connector, warehouse.tenant, changed_since)
         catalog.save(update_fields=["items_as_of"])
-        catalog.stock_as_of = import_warehouse_stock(connector, warehouse)
-        catalog.save(update_fields=["stock_as_of"])
+        stock_as_of = import_warehouse_stock(connector, warehouse)
+    if catalog.stock_as_of is None:
+        _update_planner_statistics()
+    catalog.stock_as_of = stock_as_of
+    catalog.save(update_fields=["stock_as_of"])
+
+
+def _update_planner_statistics() -> None:
+    """Until autovacuum does this after a bulk load, a search ignores its indexes."""
+    tables = ", ".join(model._meta.db_table for model in (Bin, Item, BinStock))
+    with connection.cursor() as cursor:
+        cursor.execute(f"ANALYZE (SKIP_LOCKED) {tables}")

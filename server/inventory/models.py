@@ -85,15 +85,15 @@ class Item(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["tenant", "erp_id"], name="unique_item")]
-        # With `fastupdate`, each search after an import would scan the index's pending list.
+        # Each search scans a GIN index's whole pending list, which holds 4 MB by default.
         indexes = [
             models.Index(fields=["tenant", "version"], name="item_version"),
-            GinIndex(fields=["search_codes"], name="item_search_codes", fastupdate=False),
+            GinIndex(fields=["search_codes"], name="item_search_codes", gin_pending_list_limit=256),
             GinIndex(
                 fields=["search_text"],
                 name="item_search_text",
                 opclasses=["gin_trgm_ops"],
-                fastupdate=False,
+                gin_pending_list_limit=256,
             ),
         ]
 

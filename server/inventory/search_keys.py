@@ -11,13 +11,17 @@ SCANNER_PREFIX_PATTERN = re.compile(r"^\x1d?(\][A-Za-z]\w)?\x1d?", re.ASCII)
 EMBEDDED_GTIN_PATTERN = re.compile(
     r"(?:^|^00\d{18}|\x1d)0[12](\d{14})|\(0[12]\)\s*(\d{14})|/01/(\d{8,14})(?:[/?#]|$)", re.ASCII
 )
-# Letters that Unicode does not decompose into a base letter and an accent.
-BASE_LETTERS = str.maketrans({"ł": "l", "ø": "o", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
+# The spaces with which digits are printed below a barcode.
+DIGIT_SPACING_PATTERN = re.compile(r"(?<=\d) +(?=\d)")
+# Characters that Unicode does not decompose, and what people type for them.
+REPLACEMENTS = str.maketrans(
+    {"ł": "l", "ø": "o", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe", "×": "x", "’": "'"}
+)
 
 
 def normalize_text(text: str) -> str:
     """Remove the letter case and the accents of `text`."""
-    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(BASE_LETTERS)
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(REPLACEMENTS)
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 
@@ -27,7 +31,7 @@ def strip_scanner_prefix(code: str) -> str:
 
 def list_gtins(code: str) -> list[str]:
     """List the 14-digit GTINs that `code` can stand for. Eight digits are EAN-8 or UPC-E."""
-    digits = strip_scanner_prefix(code)
+    digits = DIGIT_SPACING_PATTERN.sub("", strip_scanner_prefix(code))
     if embedded_gtin := EMBEDDED_GTIN_PATTERN.search(digits):
         digits = "".join(embedded_gtin.groups(default=""))
     if not GTIN_PATTERN.fullmatch(digits):

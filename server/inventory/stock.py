@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.utils import timezone
@@ -23,11 +23,12 @@ StockKey = tuple[int, int]
 
 
 def import_bin_stock(connector: ErpConnector, stock_bin: Bin) -> datetime:
-    """Copy the stock of one bin. Returns the start of the read."""
+    """Copy the stock of one bin. Returns a time just before the read."""
     as_of = timezone.now()
     erp_stock = list(connector.list_stock(stock_bin.warehouse.erp_id, [stock_bin.erp_id]))
     _save_erp_stock(connector, stock_bin.warehouse, [stock_bin], erp_stock, as_of)
-    return as_of
+    # A catalog row with the time `as_of` can contain a later booking, so it must rank as newer.
+    return as_of - timedelta(milliseconds=1)
 
 
 def import_warehouse_stock(connector: ErpConnector, warehouse: Warehouse) -> datetime:
