@@ -31,6 +31,15 @@ export function CatalogProgress() {
     selectCatalogDownload,
   );
 
+  function getLabel() {
+    if (!isRunning) {
+      return t('warehousePicker.downloadPaused');
+    }
+    return progress === 0
+      ? t('warehousePicker.downloadPreparing', { warehouse: warehouse.code })
+      : t('warehousePicker.downloading', { warehouse: warehouse.code });
+  }
+
   if (warehouse === null || !isRestored || isComplete) {
     return null;
   }
@@ -44,9 +53,7 @@ export function CatalogProgress() {
       />
     );
   }
-  const label = isRunning
-    ? t('warehousePicker.downloading', { warehouse: warehouse.code })
-    : t('warehousePicker.downloadPaused');
+  const label = getLabel();
   return (
     <View style={styles.bar}>
       <View style={[contentStyles.list, styles.content]}>

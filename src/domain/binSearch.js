@@ -1,10 +1,6 @@
-import Fuse from 'fuse.js';
-
 import { normalizeSearchText } from './searchText';
+import { buildVocabulary, listCorrections } from './typoCorrection';
 
-const TYPO_OPTIONS = { threshold: 0.4, ignoreLocation: true };
-// A number or a short code with one other character is another bin, not a typo.
-const CORRECTABLE_WORD_PATTERN = /^\D{4,20}$/;
 // Splits "B-07" and "b07" into "b" and "07".
 const TOKEN_PATTERN = /\d+|[^\d\s!-/:-@[-`{-~]+/g;
 
@@ -22,19 +18,17 @@ function removeLeadingZeros(text) {
 }
 
 export function buildBinIndex(bins) {
-  const words = new Set();
   const entries = bins.map(bin => {
     const codeTokens = listTokens(bin.code);
     const tokens = [...codeTokens, ...listTokens(bin.label)];
-    tokens.forEach(token => words.add(token));
     const code = joinTokens(codeTokens);
     const shortCode = removeLeadingZeros(code);
     return { bin, code, shortCode, text: shortCode + joinTokens(tokens) };
   });
-  const correctableWords = [...words].filter(word =>
-    CORRECTABLE_WORD_PATTERN.test(word),
-  );
-  return { entries, wordIndex: new Fuse(correctableWords, TYPO_OPTIONS) };
+  return {
+    entries,
+    vocabulary: buildVocabulary(entries.map(({ text }) => text)),
+  };
 }
 
 function findMatches(entries, tokens) {
@@ -50,18 +44,11 @@ function findMatches(entries, tokens) {
   return [...matches].map(({ bin }) => bin);
 }
 
-function correctTypo(wordIndex, token) {
-  if (!CORRECTABLE_WORD_PATTERN.test(token)) {
-    return token;
-  }
-  return wordIndex.search(token, { limit: 1 })[0]?.item ?? token;
-}
-
 /**
  * Lists the bin whose code is `query`, then those whose code contains it, then those that have
  * all its words. Letter case, accents, separators and leading zeros are optional.
  */
-export function searchBins({ entries, wordIndex }, query) {
+export function searchBins({ entries, vocabulary }, query) {
   const tokens = listTokens(query);
   const bins = findMatches(entries, tokens);
   if (bins.length > 0) {
@@ -69,6 +56,6 @@ export function searchBins({ entries, wordIndex }, query) {
   }
   return findMatches(
     entries,
-    tokens.map(token => correctTypo(wordIndex, token)),
+    tokens.map(token => listCorrections(vocabulary, token)[0] ?? token),
   );
 }

@@ -1,5 +1,8 @@
 import { BINS, ITEMS } from '../fixtures';
 
+export const CATALOG_ROUTE = 'GET /warehouses/:id/catalog';
+export const STOCK_ROUTE = 'GET /bins/:id/stock';
+
 const MAX_SEARCH_RESULTS = 50;
 
 /** Returns the last page of a catalog download, with `fields` in place of the defaults. */
@@ -16,6 +19,22 @@ export function buildCatalogPage(fields) {
     stockAsOf: new Date().toISOString(),
     ...fields,
   };
+}
+
+/** Serves the bins as the first quarter of the download, and `handleNextPage` afterwards. */
+export function splitCatalog(
+  server,
+  handleNextPage = () => new Promise(() => {}),
+) {
+  const firstPage = buildCatalogPage({
+    bins: BINS,
+    cursor: 'second-page',
+    hasMore: true,
+    remainingCount: 3 * BINS.length,
+  });
+  return server.setHandler(CATALOG_ROUTE, ({ query }) =>
+    query.cursor ? handleNextPage() : { body: firstPage },
+  );
 }
 
 function isSearchMatch({ number, description, barcodes }, query) {
@@ -46,12 +65,12 @@ export function addInventoryRoutes(server) {
     };
   }
 
-  server.setHandler('GET /warehouses/:id/catalog', ({ id }) => {
+  server.setHandler(CATALOG_ROUTE, ({ id }) => {
     const bins = server.bins.filter(({ warehouseId }) => warehouseId === id);
     const stock = bins.map(buildStockRow);
     return { body: buildCatalogPage({ bins, items: server.items, stock }) };
   });
-  server.setHandler('GET /bins/:id/stock', ({ id: binId }) => ({
+  server.setHandler(STOCK_ROUTE, ({ id: binId }) => ({
     body: {
       stockAsOf: new Date(),
       lines: server.items

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useScannableField } from '../../scanner/useScannableField';
 import {
   selectBinsById,
   selectMatchingBins,
@@ -15,7 +16,6 @@ import { SearchField } from '../SearchField';
 import { BinRows } from './BinRows';
 import { NoBins } from './NoBins';
 import { UnbookedBins } from './UnbookedBins';
-import { useBinScan } from './useBinScan';
 
 /**
  * The searchable bins of the open warehouse. `onSelect` receives a bin id.
@@ -27,7 +27,10 @@ export function BinList({ selectedBinId = null, onSelect }) {
   const searchText = useDeferredValue(query).trim();
   const hasBins = useSelector(state => selectBinsById(state).size > 0);
   const bins = useSelector(state => selectMatchingBins(state, searchText));
-  const scanBin = useBinScan(onSelect);
+  const fieldProps = useScannableField({
+    value: query,
+    onChangeText: setQuery,
+  });
 
   function renderBins() {
     if (bins.length === 0) {
@@ -56,12 +59,7 @@ export function BinList({ selectedBinId = null, onSelect }) {
   return (
     <View style={styles.container}>
       <View style={[contentStyles.list, styles.search]}>
-        <SearchField
-          placeholder={t('binPicker.search')}
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={event => scanBin(event.nativeEvent.text)}
-        />
+        <SearchField placeholder={t('binPicker.search')} {...fieldProps} />
       </View>
       {renderBins()}
     </View>

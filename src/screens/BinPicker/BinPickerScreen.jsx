@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { BinList } from '../../components/BinList/BinList';
-import { useBinScan } from '../../components/BinList/useBinScan';
 import { Button } from '../../components/Button';
 import { CatalogProgress } from '../../components/CatalogProgress';
 import { Screen } from '../../components/Screen';
@@ -12,14 +11,15 @@ import { useOpenBin } from '../../navigation/useOpenBin';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { useCameraStatus } from '../../scanner/useCameraStatus';
 import { useScanner } from '../../scanner/useScanner';
-import { selectPreferences } from '../../store/preferences/selectors';
+import { selectIsCameraEnabled } from '../../store/preferences/selectors';
 import { selectCurrentWarehouse } from '../../store/warehouses/selectors';
+import { useBinScan } from './useBinScan';
 
 export function BinPickerScreen() {
   const { t } = useTranslation();
   const openBin = useOpenBin();
   const warehouse = useSelector(selectCurrentWarehouse);
-  const usesCamera = useSelector(selectPreferences).scanMode !== 'wedge';
+  const isCameraEnabled = useSelector(selectIsCameraEnabled);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   useScanner({ onScan: useBinScan(openBin) });
 
@@ -27,12 +27,12 @@ export function BinPickerScreen() {
     <Screen
       title={t('binPicker.title', { warehouse: warehouse.code })}
       footer={
-        usesCamera && (
+        isCameraEnabled && (
           <CameraButton isOpen={isCameraOpen} onChange={setIsCameraOpen} />
         )
       }
     >
-      {usesCamera && isCameraOpen && (
+      {isCameraEnabled && isCameraOpen && (
         <CameraPanel hint={t('binPicker.scanHint')} />
       )}
       <BinList onSelect={openBin} />
