@@ -14,6 +14,9 @@ export const stepCount = createAction('counts/stepCount');
 /** The payload is `{itemId, countedQty, editId?}`. Edits with one `editId` are undone together. */
 export const setCount = createAction('counts/setCount');
 
+/** The payload is `{itemId, key}`, a key of the tablet's fixed keypad. Each key saves the count. */
+export const pressKeypadKey = createAction('counts/pressKeypadKey');
+
 // The payload of each of the next five is an item id.
 export const addLine = createAction('counts/addLine');
 export const undoChange = createAction('counts/undoChange');

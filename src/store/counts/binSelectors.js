@@ -6,7 +6,7 @@ import { selectLatestBookingsByCountId } from '../outbox/selectors';
 import { selectCurrentBinId } from '../warehouses/selectors';
 import { findLine } from './binCounts';
 import { buildLineView, hasDifference } from './lineView';
-import { selectBinCounts } from './selectors';
+import { selectActiveItemId, selectBinCounts } from './selectors';
 import { selectSystemQuantities } from './stockSelectors';
 
 const selectCurrentCounts = state => selectBinCounts(state);
@@ -16,16 +16,20 @@ const selectCurrentQuantities = state =>
 
 function summarizePartition(lines, quantities, bookings) {
   const summary = {
-    countedCount: 0,
-    unbookedCount: 0,
-    differenceCount: 0,
+    stateCounts: { uncounted: 0, counted: 0, queued: 0, booked: 0, failed: 0 },
+    countedItemIds: [],
+    differingItemIds: [],
     depletedItemIds: [],
   };
   for (const line of lines) {
     const view = buildLineView(line.itemId, line, quantities, bookings);
-    summary.countedCount += view.state === 'uncounted' ? 0 : 1;
-    summary.unbookedCount += view.state === 'counted' ? 1 : 0;
-    summary.differenceCount += hasDifference(view) ? 1 : 0;
+    summary.stateCounts[view.state] += 1;
+    if (view.state !== 'uncounted') {
+      summary.countedItemIds.push(line.itemId);
+    }
+    if (hasDifference(view)) {
+      summary.differingItemIds.push(line.itemId);
+    }
     if (line.addedAt === null && !quantities.has(line.itemId)) {
       summary.depletedItemIds.push(line.itemId);
     }
@@ -54,14 +58,16 @@ function haveSameEntries(firstList, secondList) {
   );
 }
 
+const STABLE_LIST_OPTIONS = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: haveSameEntries },
+};
+
 // Items that were expected when their count began, and whose stock has since gone to 0.
 const selectDepletedItemIds = createSelector(
   selectPartitionSummaries,
   summaries => summaries.flatMap(summary => summary.depletedItemIds),
-  {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: haveSameEntries },
-  },
+  STABLE_LIST_OPTIONS,
 );
 
 const selectExpectedItemIds = createSelector(
@@ -94,16 +100,52 @@ export const selectBinSummary = createSelector(
   selectRowItemIds,
   selectPartitionSummaries,
   (itemIds, summaries) => {
-    const sumField = field =>
-      summaries.reduce((total, summary) => total + summary[field], 0);
+    const sumCounts = getCount =>
+      summaries.reduce((total, summary) => total + getCount(summary), 0);
     return {
       lineCount: itemIds.length,
-      countedCount: sumField('countedCount'),
-      unbookedCount: sumField('unbookedCount'),
-      differenceCount: sumField('differenceCount'),
+      countedCount: sumCounts(summary => summary.countedItemIds.length),
+      differenceCount: sumCounts(summary => summary.differingItemIds.length),
+      unbookedCount: sumCounts(summary => summary.stateCounts.counted),
+      queuedCount: sumCounts(summary => summary.stateCounts.queued),
+      failedCount: sumCounts(summary => summary.stateCounts.failed),
     };
   },
 );
+
+function createRowPredicate(filter, summaries) {
+  if (filter === 'uncounted') {
+    const countedIds = new Set(
+      summaries.flatMap(summary => summary.countedItemIds),
+    );
+    return itemId => !countedIds.has(itemId);
+  }
+  const differingIds = new Set(
+    summaries.flatMap(summary => summary.differingItemIds),
+  );
+  return itemId => differingIds.has(itemId);
+}
+
+const selectMatchingItemIds = createSelector(
+  [
+    selectRowItemIds,
+    selectPartitionSummaries,
+    selectActiveItemId,
+    (_state, filter) => filter,
+  ],
+  (itemIds, summaries, activeItemId, filter) => {
+    const isMatch = createRowPredicate(filter, summaries);
+    return itemIds.filter(itemId => itemId === activeItemId || isMatch(itemId));
+  },
+  STABLE_LIST_OPTIONS,
+);
+
+/** `filter` is 'all', 'uncounted' or 'differences'. The active line passes every filter. */
+export function selectFilteredItemIds(state, filter) {
+  return filter === 'all'
+    ? selectRowItemIds(state)
+    : selectMatchingItemIds(state, filter);
+}
 
 /** Returns the `LineView` of every row. Unlike the selectors above, it visits all rows after a scan. */
 export const selectLineViews = createSelector(

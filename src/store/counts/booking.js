@@ -4,7 +4,10 @@ import { selectBinsById, selectItemsById } from '../catalog/selectors';
 import { showToast } from '../feedback/slice';
 import { queueBookings } from '../outbox/queueing';
 import { openBin } from '../preferences/slice';
-import { selectCurrentWarehouseId } from '../warehouses/selectors';
+import {
+  selectCurrentBinId,
+  selectCurrentWarehouseId,
+} from '../warehouses/selectors';
 import { selectLineViews } from './binSelectors';
 import { deleteLines, writeLines } from './persistence';
 import { selectLineView, selectStoredLine } from './selectors';
@@ -105,27 +108,52 @@ export function* handleBookBin({ nextBinId } = {}) {
   }
 }
 
+function* queueAndDeleteLines(lines) {
+  return (yield call(queueCounts, lines)) && (yield call(deleteLines, lines));
+}
+
+/** Returns the unbooked line of an item that was found in the open bin and is now moved there. */
+function selectFoundLine(state, { itemId, targetBinId }) {
+  const isFound =
+    targetBinId === selectCurrentBinId(state) &&
+    selectLineView(state, itemId).isRemovable;
+  return isFound ? selectStoredLine(state, itemId) : null;
+}
+
+// A found line counts the very goods that the transfer moves, so booking it first would double
+// them. It is booked afterwards, and only if the transfer does not cover it.
+function* settleFoundLine(line, transfer) {
+  const isCovered = (line.countedQty ?? 0) <= transfer.quantity;
+  yield call(isCovered ? deleteLines : queueAndDeleteLines, [line]);
+  yield put(clearChanges([line.itemId]));
+}
+
 // In this order, an interruption after any step neither loses a count nor leaves a line whose
 // count from before the transfer could be continued.
 export function* handleTransfer(transfer) {
   const { itemId, binId, targetBinId } = transfer;
   const state = yield select();
+  const foundLine = selectFoundLine(state, transfer);
   const lines = [binId, targetBinId]
     .map(id => selectStoredLine(state, itemId, id))
-    .filter(Boolean);
+    .filter(line => line !== null && line !== foundLine);
 
-  if ((yield call(queueCounts, lines)) && (yield call(deleteLines, lines))) {
-    const draft = yield select(buildTransferDraft, transfer);
-    if (yield call(queueBookings, [draft])) {
-      const values = { bin: draft.targetBinCode };
-      yield put(
-        showToast({
-          tone: 'success',
-          textKey: 'moveStock.queued',
-          values,
-          detail: draft.item.description,
-        }),
-      );
-    }
+  if (!(yield call(queueAndDeleteLines, lines))) {
+    return;
+  }
+  const draft = yield select(buildTransferDraft, transfer);
+  if (!(yield call(queueBookings, [draft]))) {
+    return;
+  }
+  yield put(
+    showToast({
+      tone: 'success',
+      textKey: 'moveStock.queued',
+      values: { bin: draft.targetBinCode },
+      detail: draft.item.description,
+    }),
+  );
+  if (foundLine !== null) {
+    yield call(settleFoundLine, foundLine, transfer);
   }
 }

@@ -6,6 +6,7 @@ import {
   BOLT,
   GLOVES,
   GREASE,
+  TAPE,
 } from '../../../dev/testing/fixtures';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { addItems } from '../catalog/slice';
@@ -102,6 +103,8 @@ test("the bin's summary separates booked from unbooked lines", async () => {
     lineCount: 4,
     countedCount: 2,
     unbookedCount: 1,
+    queuedCount: 0,
+    failedCount: 0,
     differenceCount: 1,
   });
 });
@@ -130,4 +133,40 @@ test('after an offline transfer both lines are uncounted and show the new stock'
     { state: 'uncounted', systemQty: 106 },
     { state: 'uncounted', systemQty: 32 },
   ]);
+});
+
+describe('a transfer of stock that was found in the open bin', () => {
+  function moveTapeHere(quantity) {
+    return device.dispatch(
+      transferStock({
+        itemId: TAPE.id,
+        quantity,
+        binId: BIN_B08.id,
+        targetBinId: BIN_B07.id,
+      }),
+    );
+  }
+
+  test('replaces the count of the same goods', async () => {
+    await countItem(device, TAPE, 5);
+
+    await moveTapeHere(5);
+
+    expect(device.server.movements).toMatchObject([{ type: 'transfer' }]);
+    expect(device.select(selectLineView, TAPE.id)).toMatchObject({
+      state: 'uncounted',
+      systemQty: 5,
+    });
+  });
+
+  test('is followed by the count if it moves less than was counted', async () => {
+    await countItem(device, TAPE, 5);
+
+    await moveTapeHere(3);
+
+    expect(device.server.movements).toMatchObject([
+      { type: 'transfer', quantity: 3 },
+      { type: 'count', quantity: 5 },
+    ]);
+  });
 });

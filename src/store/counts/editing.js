@@ -47,6 +47,10 @@ function selectCurrentStockAsOf(state) {
 }
 
 function findErrorKey(item, countedQty) {
+  // A catalog refresh can delete the item while its keypad is open.
+  if (item === undefined) {
+    return 'errors.unknown_item';
+  }
   if (item.isTracked) {
     return 'errors.tracked_item';
   }

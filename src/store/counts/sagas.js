@@ -17,6 +17,7 @@ import {
   handleStepCount,
   handleUndo,
 } from './editing';
+import { handleKeypadKey } from './keypad';
 import {
   deleteExpiredData,
   handleOpenBin,
@@ -33,6 +34,7 @@ const CURRENT_BIN_HANDLERS = [
   [actions.chooseMatch, handleChosenMatch],
   [actions.stepCount, handleStepCount],
   [actions.setCount, handleSetCount],
+  [actions.pressKeypadKey, handleKeypadKey],
   [actions.addLine, handleAddLine],
   [actions.undoChange, handleUndo],
   [actions.clearCount, handleClearCount],

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectLatestBookingsByCountId } from '../outbox/selectors';
 import { selectOwnerKey } from '../session/selectors';
@@ -13,7 +13,12 @@ export const selectCountPrompt = state => state.counts.prompt;
 
 export const selectBulkBooking = state => state.counts.bulkBooking;
 
-export const selectLatestChange = state => state.counts.changes.at(-1) ?? null;
+export const selectLastScan = state => state.counts.lastScan;
+
+export function selectKeypadEdit(state, itemId) {
+  const { keypadEdit } = state.counts;
+  return keypadEdit?.itemId === itemId ? keypadEdit : null;
+}
 
 /** Returns the changes of an item's line that can be undone, newest first. */
 export const selectLineChanges = createSelector(
@@ -75,18 +80,36 @@ export const selectFinishedLines = createSelector(
       .filter(({ booking }) => booking && booking.state !== 'failed'),
 );
 
+// Bins and partitions are memoized, so after a scan only one partition is counted again.
+const selectUnbookedLineCounter = createSelector(
+  selectLatestBookingsByCountId,
+  bookings => {
+    const countInPartition = weakMapMemoize(
+      lines =>
+        lines.filter(
+          ({ countId }) => countId !== null && !bookings.has(countId),
+        ).length,
+    );
+    return weakMapMemoize(({ partitions }) =>
+      partitions.reduce((total, lines) => total + countInPartition(lines), 0),
+    );
+  },
+);
+
 /** Maps the id of each bin in which the user has unbooked counts to their number. */
 export const selectUnbookedCountsByBinId = createSelector(
-  [selectAllLines, selectLatestBookingsByCountId, selectOwnerKey],
-  (lines, bookings, currentOwnerKey) => {
+  [selectCountsByBinKey, selectUnbookedLineCounter, selectOwnerKey],
+  (countsByBinKey, countUnbookedLines, currentOwnerKey) => {
     const lineCounts = new Map();
-    for (const { ownerKey, binId, countId } of lines) {
-      if (
-        ownerKey === currentOwnerKey &&
-        countId !== null &&
-        !bookings.has(countId)
-      ) {
-        lineCounts.set(binId, (lineCounts.get(binId) ?? 0) + 1);
+    for (const binCounts of Object.values(countsByBinKey)) {
+      const lineCount = countUnbookedLines(binCounts);
+      if (lineCount > 0) {
+        const [{ ownerKey, binId }] = binCounts.partitions.find(
+          lines => lines.length > 0,
+        );
+        if (ownerKey === currentOwnerKey) {
+          lineCounts.set(binId, lineCount);
+        }
       }
     }
     return lineCounts;

@@ -12,6 +12,10 @@ const initialBinState = {
   activeItemId: null,
   // The undo history, oldest first: {itemId, previousLine, difference, source, editId, time}.
   changes: [],
+  // {itemId, countedQty}, from a scan that counted until another line is activated or edited.
+  lastScan: null,
+  // {itemId, editId, entry}, while a count is being typed on the fixed keypad.
+  keypadEdit: null,
   // {type: 'unknownCode', code}, {type: 'switchBin', binId}, {type: 'sharedBarcode', matches}
   // or {type: 'continueOrRecount'}.
   prompt: null,
@@ -54,6 +58,8 @@ const slice = createSlice({
     },
     activateLine(state, { payload: itemId }) {
       state.activeItemId = itemId;
+      state.lastScan = null;
+      state.keypadEdit = null;
     },
     changeLine(state, { payload: { line, change } }) {
       const { bins, changes } = original(state);
@@ -70,15 +76,27 @@ const slice = createSlice({
       state.bins = updateBins(bins, [line], () => line);
       state.activeItemId = line.itemId;
       state.bulkBooking = null;
+      state.lastScan =
+        change.source === 'scan'
+          ? { itemId: line.itemId, countedQty: line.countedQty }
+          : null;
+      if (change.editId !== state.keypadEdit?.editId) {
+        state.keypadEdit = null;
+      }
+    },
+    setKeypadEdit(state, { payload: keypadEdit }) {
+      state.keypadEdit = keypadEdit;
     },
     removeChange(state, { payload: change }) {
       state.changes = original(state).changes.filter(other => other !== change);
+      state.keypadEdit = null;
     },
     clearChanges(state, { payload: itemIds }) {
       const clearedIds = new Set(itemIds);
       state.changes = original(state).changes.filter(
         ({ itemId }) => !clearedIds.has(itemId),
       );
+      state.keypadEdit = null;
     },
     showPrompt(state, { payload: prompt }) {
       state.prompt = prompt;
@@ -103,6 +121,7 @@ export const {
   removeLines,
   activateLine,
   changeLine,
+  setKeypadEdit,
   removeChange,
   clearChanges,
   showPrompt,

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Banner } from '../../../components/Banner';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenScreen } from '../../../navigation/useOpenScreen';
+import { selectItemLocations } from '../../../store/catalog/selectors';
+import { selectCurrentBinId } from '../../../store/warehouses/selectors';
+import { createStyleHook, spacing } from '../../../theme';
+
+const MAX_LISTED_BINS = 3;
+
+/** Lists the bins that should hold an item which was found here, largest stock first. */
+export function UnexpectedItemNote({ item, line }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatQuantity } = useFormatters();
+  const openScreen = useOpenScreen();
+  const binId = useSelector(selectCurrentBinId);
+  const locations = useSelector(state => selectItemLocations(state, item.id))
+    .filter(({ bin, systemQty }) => bin.id !== binId && systemQty > 0)
+    .sort((first, second) => second.systemQty - first.systemQty);
+
+  function openTransfer(sourceBinId) {
+    openScreen('MoveStock', {
+      itemId: item.id,
+      sourceBinId,
+      targetBinId: binId,
+      quantity: line.countedQty || undefined,
+    });
+  }
+
+  return (
+    <View style={styles.note}>
+      <Text variant="secondary" color="textSecondary">
+        {locations.length === 0
+          ? t('stockTake.notExpected')
+          : t('stockTake.expectedElsewhere', { count: locations.length })}
+      </Text>
+      {locations.slice(0, MAX_LISTED_BINS).map(({ bin, systemQty }) => (
+        <Banner
+          key={bin.id}
+          isInline
+          tone="info"
+          icon="swap-horizontal"
+          text={t('stockTake.moveHere', { bin: bin.code })}
+          trailing={
+            <Text variant="secondary" color="info">
+              {formatQuantity(systemQty, item.unit)}
+            </Text>
+          }
+          onPress={() => openTransfer(bin.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  note: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

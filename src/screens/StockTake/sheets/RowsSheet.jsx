@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { getRowPosition, ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+
+/** A sheet whose answers are `rows`, each the props of a `ListRow`. */
+export function RowsSheet({ rows, ...sheetProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet
+      secondaryAction={
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={sheetProps.onClose}
+        />
+      }
+      {...sheetProps}
+    >
+      <View>
+        {rows.map((rowProps, index) => (
+          <ListRow
+            key={index}
+            {...getRowPosition(index, rows.length)}
+            {...rowProps}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
