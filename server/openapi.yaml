@@ -9,7 +9,7 @@ paths:
       description: Check the credentials against the tenant's ERP and start a session
         of 12 hours.
       tags:
-      - login
+      - auth
       requestBody:
         content:
           application/json:
@@ -58,13 +58,596 @@ paths:
       operationId: signOut
       description: End the session of the bearer token, here and in the ERP.
       tags:
-      - logout
+      - auth
       security:
       - bearerToken: []
       responses:
         '204':
           description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
         '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /bins/{binId}/stock:
+    get:
+      operationId: getBinStock
+      description: Read a bin's stock from the ERP.
+      parameters:
+      - in: path
+        name: binId
+        schema:
+          type: string
+        required: true
+      tags:
+      - bins
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BinStock'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /bookings:
+    post:
+      operationId: createBookings
+      description: Book up to 200 lines, each at most once. After a 503, resend the
+        same lines.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: The only line's localId, or the batchId. The server deduplicates
+          on each localId.
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingBatchRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingResults'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /bookings/{localId}:
+    get:
+      operationId: getBooking
+      description: Return the stored result of one line. This never books.
+      parameters:
+      - in: path
+        name: localId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /devices:
+    put:
+      operationId: registerDevice
+      description: Count this session's user as signed in at a warehouse, until the
+        session ends.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: unregisterDevice
+      description: Remove this session's registration.
+      tags:
+      - devices
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /health:
+    get:
+      operationId: getHealth
+      description: Check PostgreSQL, then Redis. The message of a 503 names the one
+        that is unavailable.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /items:
+    get:
+      operationId: searchItems
+      description: Find up to 50 items by barcode, item number or words, those in
+        the bin binId first.
+      parameters:
+      - in: query
+        name: binId
+        schema:
+          type: string
+          default: ''
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 500
+        required: true
+      tags:
+      - items
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ItemSearchResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /messages:
+    get:
+      operationId: listMessages
+      description: List a warehouse's messages of the last 12 hours, newest first.
+      parameters:
+      - in: query
+        name: warehouse_id
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Message'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: postMessage
+      description: Send a message to everyone at a warehouse. Requires the lead role.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses:
+    get:
+      operationId: listWarehouses
+      description: 'List the warehouses that the user may book into: the last known
+        ones in an ERP outage.'
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Warehouse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{warehouseId}/bins:
+    get:
+      operationId: listBins
+      description: List the bins of a warehouse.
+      parameters:
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Bin'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{warehouseId}/catalog:
+    get:
+      operationId: getCatalogPage
+      description: |-
+        Download a warehouse's bins, items and stock in pages, and afterwards their changes.
+
+        After the error `invalid_cursor`, start again without a cursor.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
           content:
             application/json:
               schema:
@@ -72,6 +655,275 @@ paths:
           description: ''
 components:
   schemas:
+    Barcode:
+      type: object
+      properties:
+        code:
+          type: string
+        packQty:
+          type: number
+          format: double
+      required:
+      - code
+      - packQty
+    Bin:
+      type: object
+      properties:
+        id:
+          type: string
+        warehouseId:
+          type: string
+        code:
+          type: string
+        label:
+          type: string
+        aisle:
+          type: string
+      required:
+      - aisle
+      - code
+      - id
+      - label
+      - warehouseId
+    BinStock:
+      type: object
+      properties:
+        stockAsOf:
+          type: string
+          format: date-time
+          description: The server's time before it read the ERP.
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockLine'
+      required:
+      - lines
+      - stockAsOf
+    BookingBatchRequest:
+      type: object
+      properties:
+        batchId:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          nullable: true
+          maxLength: 128
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingLineRequest'
+      required:
+      - batchId
+      - lines
+    BookingError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        movement:
+          allOf:
+          - $ref: '#/components/schemas/Movement'
+          description: Only with the code stock_moved.
+      required:
+      - code
+      - message
+    BookingLineRequest:
+      type: object
+      properties:
+        localId:
+          type: string
+          format: uuid
+          description: The line's idempotency key.
+        type:
+          enum:
+          - count
+          - correction
+          - transfer
+          type: string
+          description: |-
+            * `count` - count
+            * `correction` - correction
+            * `transfer` - transfer
+          x-spec-enum-id: bb88ee76e0cc1c5b
+        binId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        targetBinId:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 64
+        itemId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        quantity:
+          type: number
+          format: double
+          maximum: 9999999
+          minimum: 0
+        previousQty:
+          type: number
+          format: double
+          maximum: 9999999
+          minimum: 0
+          nullable: true
+        reason:
+          enum:
+          - miscount
+          - damage
+          - found
+          - other
+          - null
+          type: string
+          description: |-
+            * `miscount` - miscount
+            * `damage` - damage
+            * `found` - found
+            * `other` - other
+          x-spec-enum-id: 1dd11387873c2649
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 200
+        stockAsOf:
+          type: string
+          format: date-time
+          nullable: true
+        countedAt:
+          type: string
+          format: date-time
+          nullable: true
+        countedBy:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 64
+      required:
+      - binId
+      - itemId
+      - localId
+      - quantity
+      - type
+    BookingResult:
+      type: object
+      properties:
+        localId:
+          type: string
+          format: uuid
+        erpRef:
+          type: string
+          nullable: true
+        error:
+          allOf:
+          - $ref: '#/components/schemas/BookingError'
+          nullable: true
+      required:
+      - erpRef
+      - error
+      - localId
+    BookingResults:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingResult'
+      required:
+      - results
+    CatalogPage:
+      type: object
+      properties:
+        bins:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bin'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Item'
+        stock:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogStock'
+        deletedBinIds:
+          type: array
+          items:
+            type: string
+        deletedItemIds:
+          type: array
+          items:
+            type: string
+        cursor:
+          type: string
+          description: Requests the next page, or later the next changes.
+        hasMore:
+          type: boolean
+          description: False once the client's copy is complete.
+        remainingCount:
+          type: integer
+          nullable: true
+          description: The entries of bins, items and stock after this page. Null
+            during the server's first import from the ERP.
+        stockAsOf:
+          type: string
+          format: date-time
+          nullable: true
+          description: If hasMore is false, the stock of every bin is at least this
+            recent.
+      required:
+      - bins
+      - cursor
+      - deletedBinIds
+      - deletedItemIds
+      - hasMore
+      - items
+      - remainingCount
+      - stock
+      - stockAsOf
+    CatalogStock:
+      type: object
+      description: The whole stock of one bin. `quantities` is in the order of `itemIds`.
+      properties:
+        binId:
+          type: string
+        stockAsOf:
+          type: string
+          format: date-time
+        itemIds:
+          type: array
+          items:
+            type: string
+        quantities:
+          type: array
+          items:
+            type: number
+            format: double
+      required:
+      - binId
+      - itemIds
+      - quantities
+      - stockAsOf
+    DeviceRequest:
+      type: object
+      properties:
+        warehouseId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        pushToken:
+          type: string
+          minLength: 1
+          description: The device's stable id.
+          maxLength: 255
+      required:
+      - pushToken
+      - warehouseId
     Error:
       type: object
       properties:
@@ -82,6 +934,72 @@ components:
       required:
       - code
       - message
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          description: '* `ok` - ok'
+          x-spec-enum-id: 1a8344f4f44a3351
+      required:
+      - status
+    Item:
+      type: object
+      properties:
+        number:
+          type: string
+        description:
+          type: string
+        unit:
+          type: string
+        barcodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Barcode'
+        isTracked:
+          type: boolean
+          description: Tracked by lot or serial number.
+        id:
+          type: string
+      required:
+      - barcodes
+      - description
+      - id
+      - isTracked
+      - number
+      - unit
+    ItemSearchResult:
+      type: object
+      properties:
+        number:
+          type: string
+        description:
+          type: string
+        unit:
+          type: string
+        barcodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Barcode'
+        isTracked:
+          type: boolean
+          description: Tracked by lot or serial number.
+        id:
+          type: string
+        systemQty:
+          type: number
+          format: double
+          description: The stock in the bin binId, or 0 without one.
+      required:
+      - barcodes
+      - description
+      - id
+      - isTracked
+      - number
+      - systemQty
+      - unit
     LoginRequest:
       type: object
       properties:
@@ -104,6 +1022,71 @@ components:
       - password
       - tenantHost
       - username
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+        warehouseId:
+          type: string
+        senderId:
+          type: string
+        senderName:
+          type: string
+        text:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+        recipientCount:
+          type: integer
+        binId:
+          type: string
+          nullable: true
+        binCode:
+          type: string
+          nullable: true
+      required:
+      - binCode
+      - binId
+      - id
+      - recipientCount
+      - senderId
+      - senderName
+      - sentAt
+      - text
+      - warehouseId
+    Movement:
+      type: object
+      properties:
+        quantityChange:
+          type: number
+          format: double
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - occurredAt
+      - quantityChange
+    NewMessageRequest:
+      type: object
+      properties:
+        warehouseId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        id:
+          type: string
+          minLength: 1
+          description: A resend with the same id is not posted again.
+          maxLength: 64
+        text:
+          type: string
+          minLength: 1
+          description: 1 to 200 code points after trimming and NFC normalization.
+      required:
+      - text
+      - warehouseId
     Session:
       type: object
       properties:
@@ -137,7 +1120,7 @@ components:
         warehouses:
           type: array
           items:
-            $ref: '#/components/schemas/SessionWarehouse'
+            $ref: '#/components/schemas/Warehouse'
           readOnly: true
       required:
       - displayName
@@ -148,7 +1131,39 @@ components:
       - token
       - userId
       - warehouses
-    SessionWarehouse:
+    StockLine:
+      type: object
+      properties:
+        number:
+          type: string
+        description:
+          type: string
+        unit:
+          type: string
+        barcodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Barcode'
+        isTracked:
+          type: boolean
+          description: Tracked by lot or serial number.
+        binId:
+          type: string
+        itemId:
+          type: string
+        systemQty:
+          type: number
+          format: double
+      required:
+      - barcodes
+      - binId
+      - description
+      - isTracked
+      - itemId
+      - number
+      - systemQty
+      - unit
+    Warehouse:
       type: object
       properties:
         id:

@@ -1,7 +1,8 @@
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 
-from bookings.models import Booking, StockKey
+from bookings.models import Booking
+from inventory.stock import StockKey
 
 
 @dataclass

@@ -3,9 +3,7 @@ from django.utils import timezone
 
 from accounts.models import Tenant, User
 from inventory.models import Bin, Item
-
-# The primary keys of a bin and an item. Bookings that share one are booked in order.
-StockKey = tuple[int, int]
+from inventory.stock import StockKey
 
 
 class BookingType(models.TextChoices):
@@ -81,4 +79,5 @@ class Booking(models.Model):
 
     @property
     def stock_keys(self) -> set[StockKey]:
+        """Bookings that share one of these keys are booked in order."""
         return {(bin_id, self.item_id) for bin_id in (self.bin_id, self.target_bin_id) if bin_id}

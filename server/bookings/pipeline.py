@@ -7,13 +7,14 @@ from bookings.errors import BinBusyError
 from bookings.grouping import group_drafts
 from bookings.history import read_histories
 from bookings.locks import lock_affected_bins
-from bookings.models import Booking, BookingState, StockKey
+from bookings.models import Booking, BookingState
 from bookings.queries import get_bookings_affecting, get_stored_bookings
 from bookings.records import reject_invalid
 from bookings.stock import read_stock
 from bookings.stock_checks import check_against_stock
 from bookings.submissions import submit_drafts
 from erp.connector import ErpConnector
+from inventory.stock import StockKey
 
 MAX_SUBMISSION_ATTEMPTS = 3
 

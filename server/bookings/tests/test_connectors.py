@@ -1,0 +1,89 @@
+"""The rules that depend on how an ERP reports movements, through the API with each connector."""
+
+import pytest
+from django.utils import timezone
+
+from accounts.models import Tenant
+from bookings.tests.helpers import (
+    build_correction,
+    build_count,
+    build_transfer,
+    get_error,
+    get_outcomes,
+    post_lines,
+)
+from erp.connectors import CONNECTOR_CLASSES
+from erp.tests.contract.conftest import bin_id, create_item, harness, other_bin_id
+
+__all__ = ["bin_id", "create_item", "harness", "other_bin_id"]
+
+pytestmark = pytest.mark.django_db
+
+CONNECTOR_NAMES = {connector_class: name for name, connector_class in CONNECTOR_CLASSES.items()}
+
+
+@pytest.fixture
+def item_id(create_item):
+    return create_item()
+
+
+@pytest.fixture
+def fields(bin_id, item_id):
+    return {"binId": bin_id, "itemId": item_id, "stockAsOf": timezone.now().isoformat()}
+
+
+@pytest.fixture
+def api_client(anonymous_client, harness, bin_id, other_bin_id):
+    """The operator's client, after the server has copied both bins."""
+    connector_name = CONNECTOR_NAMES[harness.connector_class]
+    Tenant.objects.create(host=harness.host, connector=connector_name, options=harness.options)
+    username, password = harness.get_credentials("operator")
+    login = {"tenantHost": harness.host, "username": username, "password": password}
+    token = anonymous_client.post("/auth/login", login).json()["token"]
+    anonymous_client.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
+    anonymous_client.get(f"/warehouses/{harness.warehouse_id}/bins")
+    return anonymous_client
+
+
+@pytest.fixture(autouse=True)
+def book_count_of_20(api_client, fields):
+    assert get_outcomes(post_lines(api_client, build_count(20, **fields))) == ["booked"]
+
+
+@pytest.mark.parametrize("booking_type", ["count", "transfer"])
+def test_line_whose_response_was_dropped_is_booked_once(
+    api_client, harness, fields, item_id, other_bin_id, booking_type
+):
+    target_bin_id = other_bin_id if booking_type == "transfer" else None
+    line = build_count(type=booking_type, targetBinId=target_bin_id, **fields)
+    initial_movement_count = harness.count_movements(item_id)
+    harness.drop_submission_response()
+    assert get_error(post_lines(api_client, line)) == (503, "outcome_pending")
+
+    assert get_outcomes(post_lines(api_client, line)) == ["booked"]
+    assert harness.count_movements(item_id) == initial_movement_count + 1
+
+
+def test_count_does_not_erase_a_pick(api_client, harness, fields, bin_id, item_id):
+    harness.move_stock(bin_id, item_id, -5)
+
+    assert get_outcomes(post_lines(api_client, build_count(21, **fields))) == ["stock_moved"]
+
+
+def test_own_bookings_reject_no_count(api_client, fields, other_bin_id):
+    response = post_lines(
+        api_client,
+        build_transfer(targetBinId=other_bin_id, **fields),
+        build_count(**fields),
+        build_count(**fields | {"binId": other_bin_id}),
+    )
+
+    assert get_outcomes(response) == ["booked"] * 3
+
+
+def test_corrections_keep_a_pick(api_client, harness, fields, bin_id, item_id):
+    harness.move_stock(bin_id, item_id, -5)
+
+    post_lines(api_client, build_correction(20, 19, **fields), build_correction(19, 18, **fields))
+
+    assert harness.get_quantity(bin_id, item_id) == 13
