@@ -85,4 +85,5 @@ class CatalogQuerySerializer(serializers.Serializer[Any]):
 
 class ItemQuerySerializer(serializers.Serializer[Any]):
     q = serializers.CharField(allow_blank=True, max_length=MAX_QUERY_LENGTH)
-    bin_id = serializers.CharField(default="", allow_blank=True)
+    # Query parameters are not converted from camel case.
+    binId = serializers.CharField(source="bin_id", default="", allow_blank=True)  # noqa: N815

@@ -3,7 +3,6 @@ from typing import Any
 
 from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
-from djangorestframework_camel_case.util import underscoreize
 from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import JSONRenderer
 from rest_framework.response import Response
@@ -33,7 +32,7 @@ from inventory.stock import import_bin_stock
 
 
 def parse_query(request: AuthenticatedRequest, serializer_class: type[Serializer[Any]]) -> Any:
-    serializer = serializer_class(data=underscoreize(request.query_params.dict()))
+    serializer = serializer_class(data=request.query_params)
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data
 
