@@ -10,18 +10,18 @@ export function BinRows({ bins, header, selectedBinId, onSelect }) {
   const list = useRef(null);
   const rowHeight = useBinRowHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [isLaidOut, setIsLaidOut] = useState(false);
   const selectedIndex = bins.findIndex(({ id }) => id === selectedBinId);
 
   useEffect(() => {
-    if (selectedIndex !== -1 && contentHeight > 0) {
+    if (selectedIndex !== -1 && isLaidOut) {
       list.current.scrollToIndex({
         index: selectedIndex,
         viewPosition: 0.5,
         animated: false,
       });
     }
-  }, [selectedIndex, contentHeight]);
+  }, [selectedIndex, isLaidOut]);
 
   return (
     <FlatList
@@ -29,7 +29,7 @@ export function BinRows({ bins, header, selectedBinId, onSelect }) {
       data={bins}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={[contentStyles.list, styles.content]}
-      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      onContentSizeChange={() => setIsLaidOut(true)}
       windowSize={7}
       getItemLayout={(_bins, index) => ({
         index,

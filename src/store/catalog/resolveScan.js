@@ -3,18 +3,11 @@ import { call, put, select, take } from 'redux-saga/effects';
 import { fetchItems } from '../../api/items';
 import { matchScan } from '../../domain/scanMatching';
 import { callApi } from '../effects';
-import { selectCanCallServer } from '../session/selectors';
-import {
-  selectIsCatalogComplete,
-  selectIsCatalogRestored,
-  selectScanIndex,
-} from './selectors';
+import { selectNeedsServerSearch } from '../itemSearch/selectors';
+import { selectIsCatalogRestored, selectScanIndex } from './selectors';
 import { addItems, resetCatalog, restoreCatalog } from './slice';
 
 const selectMatch = (state, code) => matchScan(selectScanIndex(state), code);
-
-const selectCanServerKnowMore = state =>
-  selectCanCallServer(state) && !selectIsCatalogComplete(state);
 
 function* addMatchingItems(code) {
   try {
@@ -30,7 +23,7 @@ export function* resolveScan(code) {
     yield take([restoreCatalog, resetCatalog]);
   }
   const match = yield select(selectMatch, code);
-  if (match.type !== 'unknown' || !(yield select(selectCanServerKnowMore))) {
+  if (match.type !== 'unknown' || !(yield select(selectNeedsServerSearch))) {
     return match;
   }
   yield call(addMatchingItems, code);
