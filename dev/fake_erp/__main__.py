@@ -5,8 +5,8 @@ import os
 import signal
 import sys
 import time
-from contextlib import suppress
 from pathlib import Path
+from threading import Thread
 
 from dev.fake_erp.model import FakeErp
 from dev.fake_erp.server import FakeErpServer
@@ -19,6 +19,7 @@ ROOT_DIRECTORY = Path(__file__).resolve().parents[2]
 # Exceeds the server's default ERP_TIMEOUT_SECONDS of 12.
 LATE_COMMIT_SECONDS = 15
 SAVE_INTERVAL_SECONDS = 1
+STOP_SIGNALS = {signal.SIGINT, signal.SIGTERM}
 
 
 def load_seed(erp: FakeErp) -> None:
@@ -30,15 +31,10 @@ def load_seed(erp: FakeErp) -> None:
 
 
 def save_after_writes(server: FakeErpServer, state_file: Path) -> None:
-    try:
-        while server.write_event.wait():
-            server.write_event.clear()
-            save_state(server.erp, state_file)
-            time.sleep(SAVE_INTERVAL_SECONDS)
-    finally:
-        # On Ctrl-C the launcher also sends SIGTERM, which must not interrupt the last save.
-        signal.signal(signal.SIGTERM, signal.SIG_IGN)
+    while server.write_event.wait():
+        server.write_event.clear()
         save_state(server.erp, state_file)
+        time.sleep(SAVE_INTERVAL_SECONDS)
 
 
 def main() -> None:
@@ -53,12 +49,14 @@ def main() -> None:
     if state_path and Path(state_path).exists():
         load_state(erp, Path(state_path))
 
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with suppress(KeyboardInterrupt), FakeErpServer(erp, port).serve_in_background() as server:
+    # Threads inherit the mask, so only `sigwait` receives these signals.
+    signal.pthread_sigmask(signal.SIG_BLOCK, STOP_SIGNALS)
+    with FakeErpServer(erp, port).serve_in_background() as server:
         if state_path:
-            save_after_writes(server, Path(state_path))
-        else:
-            signal.pause()
+            Thread(target=save_after_writes, args=[server, Path(state_path)], daemon=True).start()
+        signal.sigwait(STOP_SIGNALS)
+    if state_path:
+        save_state(erp, Path(state_path))
 
 
 if __name__ == "__main__":
