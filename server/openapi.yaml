@@ -412,7 +412,7 @@ paths:
       description: List a warehouse's messages of the last 12 hours, newest first.
       parameters:
       - in: query
-        name: warehouse_id
+        name: warehouseId
         schema:
           type: string
           minLength: 1

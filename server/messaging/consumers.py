@@ -101,8 +101,12 @@ class WarehouseEventConsumer(AsyncWebsocketConsumer):
         except DatabaseError:
             await self.end_subscription(CLOSE_CODE_SERVER_ERROR)
 
-    async def forward_event(self, layer_message: dict[str, str]) -> None:
-        await self.send_event(layer_message["text"])
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class switches threads before each handler, to clean up database connections.
+        if message["type"] == "forward.event":
+            await self.send_event(message["text"])
+        else:
+            await super().dispatch(message)
 
     async def end_session(self, layer_message: dict[str, str]) -> None:
         await self.end_subscription(CLOSE_CODE_SESSION_EXPIRED)

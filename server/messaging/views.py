@@ -1,8 +1,10 @@
 from http import HTTPStatus
+from typing import Any
 
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.permissions import BasePermission, IsAuthenticated
 from rest_framework.response import Response
+from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
@@ -18,6 +20,13 @@ from messaging.serializers import (
     WarehouseReferenceSerializer,
 )
 
+ID_SCHEMA = {"type": "string", "minLength": 1, "maxLength": 64}
+
+
+def validate_fields(serializer: Serializer[Any]) -> dict[str, str]:
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
 
 class DeviceView(APIView):
     @extend_schema(
@@ -27,9 +36,7 @@ class DeviceView(APIView):
     )
     def put(self, request: AuthenticatedRequest) -> Response:
         """Count this session's user as signed in at a warehouse, until the session ends."""
-        serializer = DeviceSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        fields = serializer.validated_data
+        fields = validate_fields(DeviceSerializer(data=request.data))
         warehouse = get_permitted_warehouse(request.user, fields["warehouse_id"])
         register_device(request.auth, warehouse, fields["push_token"])
         return Response(status=HTTPStatus.NO_CONTENT)
@@ -49,16 +56,14 @@ class MessageListView(APIView):
 
     @extend_schema(
         operation_id="listMessages",
-        parameters=[WarehouseReferenceSerializer],
+        parameters=[OpenApiParameter("warehouseId", ID_SCHEMA, required=True)],
         responses={200: MessageSerializer(many=True), **describe_errors(400, 401, 403, 503)},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List a warehouse's messages of the last 12 hours, newest first."""
-        serializer = WarehouseReferenceSerializer(
-            data={"warehouse_id": request.query_params.get("warehouseId")}
-        )
-        serializer.is_valid(raise_exception=True)
-        warehouse = get_permitted_warehouse(request.user, serializer.validated_data["warehouse_id"])
+        query = {"warehouse_id": request.query_params.get("warehouseId")}
+        fields = validate_fields(WarehouseReferenceSerializer(data=query))
+        warehouse = get_permitted_warehouse(request.user, fields["warehouse_id"])
         return Response(MessageSerializer(list_recent_messages(warehouse), many=True).data)
 
     @extend_schema(
@@ -68,9 +73,7 @@ class MessageListView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Send a message to everyone at a warehouse. Requires the lead role."""
-        serializer = NewMessageSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        fields = serializer.validated_data
+        fields = validate_fields(NewMessageSerializer(data=request.data))
         warehouse = get_permitted_warehouse(request.user, fields["warehouse_id"])
         message = post_message(request.user, warehouse, fields["text"], message_id=fields.get("id"))
         return Response(MessageSerializer(message).data, HTTPStatus.CREATED)

@@ -27,7 +27,13 @@ function* postDraft() {
   try {
     const message = yield call(callApi, postMessage, request);
     yield put(finishSend(message));
-    yield put(showToast({ tone: 'success', textKey: 'sendMessage.sent' }));
+    yield put(
+      showToast({
+        tone: 'success',
+        textKey: 'sendMessage.sent',
+        values: { count: message.recipientCount },
+      }),
+    );
     if (message.warehouseId === (yield select(selectCurrentWarehouseId))) {
       yield call(receiveMessages, [message]);
     }
