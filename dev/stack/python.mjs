@@ -35,13 +35,17 @@ export async function prepareServer(environment) {
   await runPython(['server/manage.py', 'migrate'], environment);
 }
 
-export function registerTenant(tenantHost, environment) {
+export function registerTenant(
+  tenantHost,
+  environment,
+  connectorArguments = ['--connector=rest'],
+) {
   return runPython(
     [
       'server/manage.py',
       'add_tenant',
       tenantHost,
-      '--connector=rest',
+      ...connectorArguments,
       `--option=ca_file=${CA_FILE}`,
     ],
     environment,
