@@ -14,6 +14,7 @@ from dev.fake_erp.server import FakeErpServer
 from dev.seed.warehouse import add_warehouse_data
 from dev.stack.certificates import CA_FILE
 from erp.connectors.rest.connector import RestConnector
+from inventory.catalog_import import refresh_catalog
 from inventory.models import Warehouse
 
 
@@ -117,8 +118,6 @@ def lead_client(create_api_client):
 
 @pytest.fixture
 def imported_catalog(create_session):
-    from inventory.catalog_import import refresh_catalog
-
     session = create_session("operator")
     warehouse = session.user.warehouses.get(code="W01")
     refresh_catalog(session, warehouse)

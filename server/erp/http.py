@@ -9,6 +9,7 @@ from typing import Any
 
 import requests
 from requests.adapters import HTTPAdapter
+from urllib3.exceptions import HTTPError
 from urllib3.util import create_urllib3_context
 
 from erp.connector import ErpConnector
@@ -46,7 +47,7 @@ def send_request(
             request.prepare(), timeout=progress.get_remaining_seconds(), verify=ca_file or True
         )
         response.content  # noqa: B018 - Reads the body and returns the connection to the pool.
-    except OSError as error:
+    except (OSError, HTTPError) as error:
         is_unknown = is_submission and progress.has_started_sending
         error_class = OutcomeUnknownError if is_unknown else UnavailableError
         raise error_class(f"{method} {url} failed: {error}") from error

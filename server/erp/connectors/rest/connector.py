@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Collection, Iterator, Sequence
 from contextlib import contextmanager, suppress
+from dataclasses import replace
 from datetime import datetime
 from typing import Any, TypeVar
 from urllib.parse import quote
@@ -93,6 +94,7 @@ class RestConnector(ErpConnector):
             query = {"since": format_time(since), "itemId": id_filter}
             movements += self.iterate_entries(path, query, payloads.parse_movement)
         movements.sort(key=lambda movement: movement.occurred_at)
+        movements = [assume_latest_time(movement) for movement in movements]
         return [movement for movement in movements if movement.occurred_at >= since]
 
     def submit_bookings(
@@ -172,6 +174,13 @@ def split_id_filter(ids: Collection[str] | None) -> Iterator[list[str] | None]:
     distinct_ids = sorted(set(ids))
     for start in range(0, len(distinct_ids), MAX_IDS_PER_REQUEST):
         yield distinct_ids[start : start + MAX_IDS_PER_REQUEST]
+
+
+def assume_latest_time(movement: ErpMovement) -> ErpMovement:
+    """Date a movement at the end of its second if its time has no fraction."""
+    if movement.occurred_at.microsecond:
+        return movement
+    return replace(movement, occurred_at=movement.occurred_at.replace(microsecond=999_999))
 
 
 def format_time(time: datetime) -> str:

@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Sequence
-from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -101,15 +100,10 @@ def parse_movement(entry: JsonObject) -> ErpMovement:
     return ErpMovement(
         reference=entry.get_id("reference"),
         item_id=entry.get_id("itemId"),
-        occurred_at=get_latest_possible_time(entry.get_time("occurredAt")),
+        occurred_at=entry.get_time("occurredAt"),
         quantity_change=entry.get_quantity("quantityChange"),
         is_count=entry.get_value("isCount", bool),
     )
-
-
-def get_latest_possible_time(time: datetime) -> datetime:
-    """Return the end of the second for a time without a fraction, which may be truncated."""
-    return time if time.microsecond else time.replace(microsecond=999_999)
 
 
 def serialize_line(line: ErpBookingLine) -> dict[str, Any]:
