@@ -24,7 +24,6 @@ export function BookingReviewScreen({ navigation, route }) {
   const review = useSelector(selectReview);
   const { countedLines, skippedLines, largeDifferenceLines } = review;
   const [isConfirming, setIsConfirming] = useState(false);
-  const bookLabel = t('bookingReview.book', { count: countedLines.length });
   // A scan would change the lines under review, so it is refused as in a prompt.
   usePromptScanner({});
 
@@ -46,7 +45,7 @@ export function BookingReviewScreen({ navigation, route }) {
           />
           <Button
             icon="check"
-            label={bookLabel}
+            label={t('bookingReview.book', { count: countedLines.length })}
             disabled={countedLines.length === 0}
             onPress={
               largeDifferenceLines.length > 0
@@ -61,7 +60,6 @@ export function BookingReviewScreen({ navigation, route }) {
         isConfirming && (
           <LargeDifferencesSheet
             lines={largeDifferenceLines}
-            confirmLabel={bookLabel}
             onConfirm={bookLines}
             onClose={() => setIsConfirming(false)}
           />

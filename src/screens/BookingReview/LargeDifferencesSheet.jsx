@@ -21,6 +21,7 @@ export function LargeDifferencesSheet({ lines, ...sheetProps }) {
       icon="alert-outline"
       tone="warning"
       title={t('bookingReview.confirmTitle', { count: lines.length })}
+      confirmLabel={t('bookingReview.confirm')}
       {...sheetProps}
     >
       <View>

@@ -30,7 +30,10 @@ export const bookBin = createAction('counts/bookBin');
 /** Resets the queued and booked lines to uncounted. */
 export const resetFinishedLines = createAction('counts/resetFinishedLines');
 
-/** The payload is `{itemId, quantity, binId, targetBinId}`, with any two bins of the warehouse. */
+/**
+ * The payload is `{itemId, quantity, binId, targetBinId, isCountedInTarget?, requestId?}`, with any
+ * two bins of the warehouse. It ends with `setSaveResult`.
+ */
 export const transferStock = createAction('counts/transferStock');
 
 /** The payload is a rejected booking's `localId`. Discards it and opens its line, uncounted. */

@@ -1,8 +1,10 @@
+import uuid from 'react-native-uuid';
 import { call, put, select } from 'redux-saga/effects';
 
 import { selectBinsById, selectItemsById } from '../catalog/selectors';
 import { showToast } from '../feedback/slice';
 import { queueBookings } from '../outbox/queueing';
+import { setSaveResult } from '../outbox/slice';
 import { openBin } from '../preferences/slice';
 import {
   selectCurrentBinId,
@@ -13,6 +15,7 @@ import { deleteLines, writeLines } from './persistence';
 import { selectLineView, selectStoredLine } from './selectors';
 import { clearChanges, setBulkBooking } from './slice';
 import { selectSystemQty } from './stockSelectors';
+import { selectTransferTarget } from './transferSelectors';
 
 // A bin that the ERP has just archived is no longer in the catalog. The server rejects its booking.
 const selectBinCode = (state, binId) =>
@@ -108,52 +111,46 @@ export function* handleBookBin({ nextBinId } = {}) {
   }
 }
 
-function* queueAndDeleteLines(lines) {
-  return (yield call(queueCounts, lines)) && (yield call(deleteLines, lines));
+/** Returns the transfer and the count of its target bin, if any, in the order of booking. */
+function buildTransferDrafts(state, transfer) {
+  const { precedingCountQty, followingCountQty } = selectTransferTarget(state, transfer);
+  const line = selectStoredLine(state, transfer.itemId, transfer.targetBinId);
+  // With its own `countId`, the booking leaves the line's count unchanged until the line is deleted.
+  const buildTargetDraft = countedQty =>
+    countedQty !== null &&
+    buildCountDraft(state, { ...line, countId: uuid.v4(), countedQty });
+
+  return [
+    buildTargetDraft(precedingCountQty),
+    buildTransferDraft(state, transfer),
+    buildTargetDraft(followingCountQty),
+  ].filter(Boolean);
 }
 
-/** Returns the unbooked line of an item that was found in the open bin and is now moved there. */
-function selectFoundLine(state, { itemId, targetBinId }) {
-  const isFound =
-    targetBinId === selectCurrentBinId(state) &&
-    selectLineView(state, itemId).isRemovable;
-  return isFound ? selectStoredLine(state, itemId) : null;
-}
-
-// A found line counts the very goods that the transfer moves, so booking it first would double
-// them. It is booked afterwards, and only if the transfer does not cover it.
-function* settleFoundLine(line, transfer) {
-  const isCovered = (line.countedQty ?? 0) <= transfer.quantity;
-  yield call(isCovered ? deleteLines : queueAndDeleteLines, [line]);
-  yield put(clearChanges([line.itemId]));
-}
+const selectStoredLines = (state, itemId, binIds) =>
+  binIds.flatMap(binId => selectStoredLine(state, itemId, binId) ?? []);
 
 // In this order, an interruption after any step neither loses a count nor leaves a line whose
 // count from before the transfer could be continued.
-export function* handleTransfer(transfer) {
-  const { itemId, binId, targetBinId } = transfer;
-  const state = yield select();
-  const foundLine = selectFoundLine(state, transfer);
-  const lines = [binId, targetBinId]
-    .map(id => selectStoredLine(state, itemId, id))
-    .filter(line => line !== null && line !== foundLine);
-
-  if (!(yield call(queueAndDeleteLines, lines))) {
-    return;
-  }
-  const draft = yield select(buildTransferDraft, transfer);
-  if (!(yield call(queueBookings, [draft]))) {
-    return;
-  }
-  yield put(
-    showToast({
-      tone: 'success',
-      textKey: 'moveStock.queued',
-      values: { bin: draft.targetBinCode },
-      detail: draft.item.description,
-    }),
+function* queueTransfer(transfer) {
+  const { itemId, binId, targetBinId, isCountedInTarget } = transfer;
+  const earlierLines = yield select(
+    selectStoredLines,
+    itemId,
+    isCountedInTarget ? [binId] : [binId, targetBinId],
   );
-  if (foundLine !== null) {
-    yield call(settleFoundLine, foundLine, transfer);
+  const isQueued =
+    (yield call(queueCounts, earlierLines)) &&
+    (yield call(deleteLines, earlierLines)) &&
+    (yield call(queueBookings, yield select(buildTransferDrafts, transfer)));
+
+  if (isQueued) {
+    yield call(deleteLines, yield select(selectStoredLines, itemId, [targetBinId]));
   }
+  return isQueued;
+}
+
+export function* handleTransfer({ requestId, ...transfer }) {
+  const isSaved = yield call(queueTransfer, transfer);
+  yield put(setSaveResult({ requestId, isSaved }));
 }
