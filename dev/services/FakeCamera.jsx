@@ -1,11 +1,16 @@
 import { FakeCameraView } from './FakeCameraView';
 
+// More frames than the app needs to decide that a label has left the view.
+const ABSENT_FRAME_COUNT = 9;
+
 /** A camera whose `status` and visible codes are set by a test, or by pressing a sample label. */
 export class FakeCamera {
   // The user's answer to the permission dialog.
   permissionResponse = 'granted';
   settingsOpenCount = 0;
   visibleCodes = [];
+  recentFrames = [];
+  queuedFrames = [];
   isActive = false;
   isTorchOn = false;
 
@@ -31,5 +36,26 @@ export class FakeCamera {
   /** Sets the codes that each following frame reports. */
   showCodes(codes) {
     this.visibleCodes = codes;
+  }
+
+  /** Shows `code` for one frame, as soon as it has been out of view long enough to count again. */
+  queueCode(code) {
+    const isRecent = () =>
+      [...this.recentFrames, ...this.queuedFrames]
+        .slice(-ABSENT_FRAME_COUNT)
+        .some(codes => codes.includes(code));
+    while (isRecent()) {
+      this.queuedFrames.push([]);
+    }
+    this.queuedFrames.push([code]);
+  }
+
+  /** Returns the codes of the next frame. */
+  captureFrame() {
+    const codes = this.queuedFrames.shift() ?? this.visibleCodes;
+    this.recentFrames = [...this.recentFrames, codes].slice(
+      -ABSENT_FRAME_COUNT,
+    );
+    return codes;
   }
 }

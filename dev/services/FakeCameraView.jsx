@@ -8,7 +8,7 @@ import { selectSampleLabels } from './selectSampleLabels';
 
 const FRAME_INTERVAL_MS = 100;
 
-/** A shelf of sample labels. A label is in the camera's view while it is pressed. */
+/** A shelf of sample labels. Pressing one holds it in front of the camera. */
 export function FakeCameraView({
   camera,
   isActive,
@@ -18,7 +18,9 @@ export function FakeCameraView({
 }) {
   const labels = useSelector(selectSampleLabels);
   const [width, setWidth] = useState(LABEL_WIDTH);
-  const emitFrame = useEffectEvent(() => onCodesDetected(camera.visibleCodes));
+  const emitFrame = useEffectEvent(() =>
+    onCodesDetected(camera.captureFrame()),
+  );
 
   useEffect(() => {
     if (!isActive) {
@@ -51,9 +53,7 @@ export function FakeCameraView({
             key={`${caption} ${code}`}
             code={code}
             caption={caption}
-            onPressIn={() => camera.showCodes([code])}
-            onPressOut={() => camera.showCodes([])}
-            onPress={() => onCodesDetected([code])}
+            onPress={() => camera.queueCode(code)}
           />
         ))}
       </ScrollView>

@@ -15,12 +15,12 @@ function listBarStyles(code) {
   });
 }
 
-export function SampleLabel({ code, caption, ...touchableProps }) {
+export function SampleLabel({ code, caption, onPress }) {
   return (
     <Touchable
       aria-label={`Sample label ${code}`}
       style={styles.label}
-      {...touchableProps}
+      onPress={onPress}
     >
       <View style={styles.bars}>
         {listBarStyles(code).map((barStyle, index) => (

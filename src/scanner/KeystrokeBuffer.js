@@ -5,6 +5,8 @@ const BURST_MAX_GAP_MS = 50;
 const BURST_MIN_LENGTH = 3;
 // A key that is followed by more input within this time can belong to the same scan.
 export const KEY_DELAY_MS = 200;
+// A scan that stalls for this time has ended without a suffix.
+export const SCAN_TIMEOUT_MS = 1000;
 
 export const SUFFIX_PATTERN = /[\t\n\r]/;
 
@@ -66,14 +68,20 @@ export class KeystrokeBuffer {
   }
 }
 
+/** Returns the index at which the latest burst starts, or -1. Only SCAN_TIMEOUT_MS ends a burst. */
 function findBurstStart(times) {
-  let start = 0;
+  let burstStart = -1;
+  let runStart = 0;
+  let isInBurst = false;
   for (let index = 1; index < times.length; index += 1) {
-    if (times[index] - times[index - 1] > BURST_MAX_GAP_MS) {
-      start = index;
-    } else if (index - start + 1 >= BURST_MIN_LENGTH) {
-      return start;
+    const gapMs = times[index] - times[index - 1];
+    if (gapMs > BURST_MAX_GAP_MS) {
+      runStart = index;
+      isInBurst = isInBurst && gapMs < SCAN_TIMEOUT_MS;
+    } else if (!isInBurst && index - runStart + 1 >= BURST_MIN_LENGTH) {
+      burstStart = runStart;
+      isInBurst = true;
     }
   }
-  return -1;
+  return burstStart;
 }

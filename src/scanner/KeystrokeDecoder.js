@@ -4,11 +4,10 @@ import { getMonotonicTime } from './getMonotonicTime';
 import {
   KEY_DELAY_MS,
   KeystrokeBuffer,
+  SCAN_TIMEOUT_MS,
   SUFFIX_PATTERN,
 } from './KeystrokeBuffer';
 
-// A scan that stalls for this time has ended without a suffix.
-const SCAN_TIMEOUT_MS = SECOND_MS;
 const TYPED_CODE_TIMEOUT_MS = 10 * SECOND_MS;
 
 const KEYPAD_TEXT_PATTERN = /^[\d.,+*]*$/;

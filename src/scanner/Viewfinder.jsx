@@ -91,7 +91,7 @@ const useStyles = createStyleHook(colors => ({
   frame: {
     flex: 1,
     width: '64%',
-    maxWidth: 320,
+    maxWidth: 264,
     borderWidth: 3,
     borderColor: colors.accent,
     borderRadius: radii.field,

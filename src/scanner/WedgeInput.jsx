@@ -39,13 +39,9 @@ export function WedgeInput() {
     const previousText = textRef.current;
     textRef.current = text;
     decodeTextChange(decoder, previousText, text);
-  }
-
-  function handleSubmit() {
-    if (textRef.current.length >= CLEAR_AT_LENGTH) {
+    if (text.length >= CLEAR_AT_LENGTH) {
       inputRef.current.clear();
     }
-    decoder.pressEnter();
   }
 
   // Backspace causes no text change in an empty input.
@@ -78,7 +74,7 @@ export function WedgeInput() {
       submitBehavior="submit"
       onChangeText={handleChangeText}
       onKeyPress={handleKeyPress}
-      onSubmitEditing={handleSubmit}
+      onSubmitEditing={() => decoder.pressEnter()}
       onBlur={handleBlur}
       style={styles.input}
     />
