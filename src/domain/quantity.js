@@ -11,6 +11,11 @@ export function addQuantities(firstQty, secondQty) {
   return new Big(firstQty).plus(secondQty).toNumber();
 }
 
+/** Adds `change`, and stops at 0 and at MAX_QUANTITY. */
+export function stepQuantity(quantity, change) {
+  return Math.min(Math.max(addQuantities(quantity, change), 0), MAX_QUANTITY);
+}
+
 export function calculateDifference(systemQty, countedQty) {
   return new Big(countedQty).minus(systemQty).toNumber();
 }

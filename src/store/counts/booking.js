@@ -1,25 +1,18 @@
 import uuid from 'react-native-uuid';
 import { call, put, select } from 'redux-saga/effects';
 
-import { selectBinsById, selectItemsById } from '../catalog/selectors';
+import { selectItemsById } from '../catalog/selectors';
 import { showToast } from '../feedback/slice';
 import { queueBookings } from '../outbox/queueing';
 import { setSaveResult } from '../outbox/slice';
 import { openBin } from '../preferences/slice';
-import {
-  selectCurrentBinId,
-  selectCurrentWarehouseId,
-} from '../warehouses/selectors';
+import { selectCurrentWarehouseId } from '../warehouses/selectors';
 import { selectLineViews } from './binSelectors';
 import { deleteLines, writeLines } from './persistence';
 import { selectLineView, selectStoredLine } from './selectors';
 import { clearChanges, setBulkBooking } from './slice';
 import { selectSystemQty } from './stockSelectors';
-import { selectTransferTarget } from './transferSelectors';
-
-// A bin that the ERP has just archived is no longer in the catalog. The server rejects its booking.
-const selectBinCode = (state, binId) =>
-  selectBinsById(state).get(binId)?.code ?? binId;
+import { selectBinCode, selectTransferTarget } from './transferSelectors';
 
 function buildBaseDraft(state, { binId, itemId }) {
   const { number, description, unit } = selectItemsById(state).get(itemId);
@@ -113,7 +106,10 @@ export function* handleBookBin({ nextBinId } = {}) {
 
 /** Returns the transfer and the count of its target bin, if any, in the order of booking. */
 function buildTransferDrafts(state, transfer) {
-  const { precedingCountQty, followingCountQty } = selectTransferTarget(state, transfer);
+  const { precedingCountQty, followingCountQty } = selectTransferTarget(
+    state,
+    transfer,
+  );
   const line = selectStoredLine(state, transfer.itemId, transfer.targetBinId);
   // With its own `countId`, the booking leaves the line's count unchanged until the line is deleted.
   const buildTargetDraft = countedQty =>
@@ -145,7 +141,10 @@ function* queueTransfer(transfer) {
     (yield call(queueBookings, yield select(buildTransferDrafts, transfer)));
 
   if (isQueued) {
-    yield call(deleteLines, yield select(selectStoredLines, itemId, [targetBinId]));
+    yield call(
+      deleteLines,
+      yield select(selectStoredLines, itemId, [targetBinId]),
+    );
   }
   return isQueued;
 }

@@ -152,16 +152,19 @@ describe('a transfer of stock that was found in the open bin', () => {
     { quantity: 5, remainingQty: 0 },
     { quantity: 3, remainingQty: 2 },
     { quantity: 8, remainingQty: 0 },
-  ])('first books $remainingQty of a count of 5 if it moves $quantity', async ({ quantity, remainingQty }) => {
-    await countItem(device, TAPE, 5);
+  ])(
+    'first books $remainingQty of a count of 5 if it moves $quantity',
+    async ({ quantity, remainingQty }) => {
+      await countItem(device, TAPE, 5);
 
-    await moveTapeHere(quantity);
+      await moveTapeHere(quantity);
 
-    expect(device.server.movements).toMatchObject([
-      { type: 'count', quantity: remainingQty },
-      { type: 'transfer', quantity },
-    ]);
-  });
+      expect(device.server.movements).toMatchObject([
+        { type: 'count', quantity: remainingQty },
+        { type: 'transfer', quantity },
+      ]);
+    },
+  );
 
   test('leaves the line uncounted, with the found quantity as its stock', async () => {
     await countItem(device, TAPE, 5);

@@ -1,4 +1,5 @@
 import { addQuantities } from '../../domain/quantity';
+import { selectBinsById } from '../catalog/selectors';
 import { selectLineView } from './selectors';
 import { selectSystemQty } from './stockSelectors';
 
@@ -14,6 +15,10 @@ import { selectSystemQty } from './stockSelectors';
  * @property {number | null} followingCountQty The count that is booked after the transfer.
  * @property {number} newQty
  */
+
+// A bin that the ERP has just archived is no longer in the catalog. The server rejects its booking.
+export const selectBinCode = (state, binId) =>
+  selectBinsById(state).get(binId)?.code ?? binId;
 
 function selectUnchangedSide(state, binId, itemId) {
   const view = selectLineView(state, itemId, binId);

@@ -6,7 +6,7 @@ export const retryBookings = createAction('outbox/retryBookings');
 /** The payload is the `localId` of a count that was rejected as `stock_moved`. */
 export const bookAnyway = createAction('outbox/bookAnyway');
 
-/** The payload is `{countId, quantity, reason, note}`. */
+/** The payload is `{countId, quantity, reason, note, requestId?}`. It ends with `setSaveResult`. */
 export const correctCount = createAction('outbox/correctCount');
 
 /** The payload is a list of `localId`s. Opens the discard prompt. */

@@ -25,6 +25,12 @@ const selectDiscardRequest = state => state.outbox.discardPrompt;
 export const selectArePreviousBookingsReleased = state =>
   state.outbox.arePreviousBookingsReleased;
 
+/** Returns whether the request's bookings were stored, or null until that is known. */
+export function selectIsRequestSaved(state, requestId) {
+  const { saveResult } = state.outbox;
+  return saveResult?.requestId === requestId ? saveResult.isSaved : null;
+}
+
 /** Returns every booking that is not booked, oldest first. */
 export const selectOutbox = createSelector(selectAllBookings, bookings =>
   bookings.filter(booking => !isBooked(booking)),
@@ -69,12 +75,28 @@ const selectLatestBookingsByLineKey = createSelector(
     ),
 );
 
+// The bookings that wait for an earlier booking of their bin and item.
+const selectBlockedBookings = createSelector(selectOutbox, outbox => {
+  const earlierLineKeys = new Set();
+  const blockedBookings = new Set();
+  for (const booking of outbox.filter(entry => !isRejected(entry))) {
+    for (const key of listLineKeys(booking)) {
+      if (earlierLineKeys.has(key)) {
+        blockedBookings.add(booking);
+      }
+      earlierLineKeys.add(key);
+    }
+  }
+  return blockedBookings;
+});
+
 /** Returns the outbox, oldest first, with the actions that each booking allows. */
 export const selectOutboxEntries = createSelector(
   selectOutbox,
   selectLatestBookingsByLineKey,
   selectRetryTimes,
-  (outbox, latestBookings, retryTimes) =>
+  selectBlockedBookings,
+  (outbox, latestBookings, retryTimes, blockedBookings) =>
     outbox.map(booking => {
       const isSending = booking.state === 'sending';
       const isOutdated =
@@ -84,6 +106,7 @@ export const selectOutboxEntries = createSelector(
       return {
         booking,
         retryTime: retryTimes[booking.localId] ?? null,
+        isBlocked: blockedBookings.has(booking),
         isOutdated,
         canRetry: !isSending && !isOutdated && !needsRecount,
         canRecount: needsRecount && !isOutdated,
@@ -91,6 +114,16 @@ export const selectOutboxEntries = createSelector(
         canDiscard: !isSending,
       };
     }),
+);
+
+/** Returns the entries of `selectOutboxEntries` as `{all, failed, pending}`, the failed ones first. */
+export const selectOutboxEntriesByFilter = createSelector(
+  selectOutboxEntries,
+  entries => {
+    const failed = entries.filter(({ booking }) => !isQueued(booking));
+    const pending = entries.filter(({ booking }) => isQueued(booking));
+    return { all: [...failed, ...pending], failed, pending };
+  },
 );
 
 /** Returns `{bookings, isChecking, mayBeBooked}`, or null if no discard is requested. */

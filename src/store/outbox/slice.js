@@ -14,6 +14,8 @@ const slice = createSlice({
     // {localIds, isChecking} or null.
     discardPrompt: null,
     arePreviousBookingsReleased: false,
+    // {requestId, isSaved} of the latest correction or transfer, or null.
+    saveResult: null,
   },
   reducers: {
     setBookings(state, { payload: changedBookings }) {
@@ -50,6 +52,9 @@ const slice = createSlice({
     setDiscardPrompt(state, { payload: discardPrompt }) {
       state.discardPrompt = discardPrompt;
     },
+    setSaveResult(state, { payload: saveResult }) {
+      state.saveResult = saveResult;
+    },
     /** Lets the outbox send other users' bookings with the current session. */
     releasePreviousBookings(state) {
       state.arePreviousBookingsReleased = true;
@@ -73,6 +78,7 @@ export const {
   startRetryWait,
   endRetryWait,
   setDiscardPrompt,
+  setSaveResult,
   releasePreviousBookings,
 } = slice.actions;
 export const outboxReducer = slice.reducer;

@@ -1,0 +1,112 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Difference } from '../../components/Difference';
+import { QuantityStepper } from '../../components/quantity/QuantityStepper';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { findNoteError } from '../../domain/correction';
+import {
+  addQuantities,
+  calculateDifference,
+  stepQuantity,
+} from '../../domain/quantity';
+import { spacing } from '../../theme';
+import { CountDetails } from './CountDetails';
+import { MovedStockBanner } from './MovedStockBanner';
+import { ReasonFields } from './ReasonFields';
+
+/** `form` is `{quantity, reason, note}`. `onSubmit` is called only if it is valid. */
+export function CorrectionSheet({
+  booking,
+  stock: { currentQty, isLoading },
+  form,
+  isSaving,
+  onChange,
+  onOpenKeypad,
+  onSubmit,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const noteRef = useRef(null);
+  const { item } = booking;
+  const difference = calculateDifference(booking.quantity, form.quantity);
+  const hasStockMoved = currentQty !== null && currentQty !== booking.quantity;
+  const newQty = hasStockMoved
+    ? addQuantities(currentQty, difference)
+    : form.quantity;
+
+  function submitForm() {
+    setIsSubmitted(true);
+    if (findNoteError(form) !== null) {
+      noteRef.current.focus();
+    } else if (form.reason !== null) {
+      onSubmit();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('corrections.sheetTitle')}
+      onClose={onClose}
+      secondaryAction={
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={onClose}
+        />
+      }
+      primaryAction={
+        <Button
+          label={
+            isLoading ? t('corrections.checkingStock') : t('corrections.submit')
+          }
+          isBusy={isLoading || isSaving}
+          disabled={difference === 0 || newQty < 0}
+          onPress={submitForm}
+        />
+      }
+    >
+      <View style={styles.item}>
+        <View style={styles.itemTexts}>
+          <Text variant="bodyBold" numberOfLines={2}>
+            {item.description}
+          </Text>
+          <CountDetails booking={booking} />
+        </View>
+        {difference !== 0 && (
+          <Difference variant="screenTitle" value={difference} />
+        )}
+      </View>
+      {hasStockMoved && (
+        <MovedStockBanner
+          currentQty={currentQty}
+          newQty={newQty}
+          unit={item.unit}
+        />
+      )}
+      <QuantityStepper
+        quantity={form.quantity}
+        unit={item.unit}
+        onStep={change =>
+          onChange({ quantity: stepQuantity(form.quantity, change) })
+        }
+        onPress={onOpenKeypad}
+      />
+      <ReasonFields
+        form={form}
+        isSubmitted={isSubmitted}
+        noteRef={noteRef}
+        onChange={onChange}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  itemTexts: { flex: 1 },
+});

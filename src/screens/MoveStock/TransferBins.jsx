@@ -1,0 +1,132 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import { BinOptionRow } from './BinOptionRow';
+import { useBinCode } from './useBinCode';
+
+/** `source` and `target` are `TransferSide`s, and `target` is null until it is chosen. */
+export function TransferBins({ item, form, source, target, onChooseBin }) {
+  const { t } = useTranslation();
+  const canBeCountedInTarget = target?.isCounted && target.currentQty > 0;
+  const chooseTarget = () => onChooseBin('targetBinId');
+
+  return (
+    <>
+      <SectionTitle>{t('moveStock.from')}</SectionTitle>
+      <BinOptionRow
+        binId={source.binId}
+        icon="export"
+        trailing={<QuantityChange side={source} />}
+        onPress={() => onChooseBin('binId')}
+      />
+      <PrecedingCountNotice side={source} unit={item.unit} />
+      <SectionTitle>{t('moveStock.to')}</SectionTitle>
+      {target === null ? (
+        <ListRow
+          title={t('moveStock.chooseBin')}
+          titleColor="info"
+          leading={<IconTile icon="import" tone="info" />}
+          hasChevron
+          isFirst
+          isLast
+          onPress={chooseTarget}
+        />
+      ) : (
+        <>
+          <BinOptionRow
+            binId={target.binId}
+            icon="import"
+            tone="info"
+            trailing={<QuantityChange side={target} />}
+            isLast={!canBeCountedInTarget}
+            onPress={chooseTarget}
+          />
+          {canBeCountedInTarget && <CountedInTargetRow form={form} />}
+          <PrecedingCountNotice side={target} unit={item.unit} />
+        </>
+      )}
+    </>
+  );
+}
+
+function QuantityChange({ side }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const currentQty = formatNumber(side.currentQty);
+  const newQty = formatNumber(side.newQty);
+
+  return (
+    <Text
+      aria-label={t('moveStock.quantityChange', { currentQty, newQty })}
+      color="textSecondary"
+      style={styles.change}
+    >
+      {`${currentQty} → `}
+      <Text variant="button" color={side.newQty < 0 ? 'error' : 'text'}>
+        {newQty}
+      </Text>
+    </Text>
+  );
+}
+
+function PrecedingCountNotice({ side: { binId, precedingCountQty }, unit }) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const bin = useBinCode(binId);
+
+  return (
+    precedingCountQty !== null && (
+      <View style={styles.notice}>
+        <Banner
+          isInline
+          tone="info"
+          icon="pencil"
+          text={t('moveStock.countBookedFirst', {
+            bin,
+            quantity: formatQuantity(precedingCountQty, unit),
+          })}
+        />
+      </View>
+    )
+  );
+}
+
+function CountedInTargetRow({ form }) {
+  const { t } = useTranslation();
+  const { targetBinId, isCountedInTarget } = form.values;
+  const bin = useBinCode(targetBinId);
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isCountedInTarget}
+      title={t('moveStock.countedInTarget')}
+      subtitle={t('moveStock.countedInTargetText', { bin })}
+      leading={
+        <Icon
+          name={
+            isCountedInTarget ? 'checkbox-marked' : 'checkbox-blank-outline'
+          }
+          size={28}
+        />
+      }
+      isLast
+      onPress={() =>
+        form.updateValues({ isCountedInTarget: !isCountedInTarget })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { maxWidth: '36%', textAlign: 'right' },
+  notice: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,184 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+
+import { useBookingSubmission } from '../../components/bookings/useBookingSubmission';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { contentStyles } from '../../components/contentStyles';
+import { KeypadSheet } from '../../components/quantity/KeypadSheet';
+import { Screen } from '../../components/Screen';
+import { isLargeDifference } from '../../domain/quantity';
+import { useFormatters } from '../../hooks/useFormatters';
+import { CameraPanel } from '../../scanner/CameraPanel';
+import { transferStock } from '../../store/counts/actions';
+import {
+  selectTransferSource,
+  selectTransferTarget,
+} from '../../store/counts/transferSelectors';
+import { showToast } from '../../store/feedback/slice';
+import { selectIsCameraEnabled } from '../../store/preferences/selectors';
+import { BinSheet } from './BinSheet';
+import { CameraButton } from './CameraButton';
+import { LargeCountsSheet } from './LargeCountsSheet';
+import { OtherLocations } from './OtherLocations';
+import { QuantityCard } from './QuantityCard';
+import { TransferBins } from './TransferBins';
+import { useBinCode } from './useBinCode';
+import { useTransferError } from './useTransferError';
+
+function hasLargeCount({ systemQty, precedingCountQty }) {
+  return (
+    precedingCountQty !== null &&
+    isLargeDifference(systemQty, precedingCountQty)
+  );
+}
+
+/** Asks for the quantity and the bins of `item`, and calls `onDone` once the transfer is stored. */
+export function TransferStep({
+  item,
+  form,
+  isCameraOpen,
+  onToggleCamera,
+  onDone,
+}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { formatQuantity } = useFormatters();
+  const isCameraEnabled = useSelector(selectIsCameraEnabled);
+  // 'keypad', 'largeCounts', 'binId', 'targetBinId' or null.
+  const [sheetType, setSheetType] = useState(null);
+  const { values } = form;
+  const source = useSelector(
+    state => selectTransferSource(state, values),
+    shallowEqual,
+  );
+  const target = useSelector(
+    state => values.targetBinId && selectTransferTarget(state, values),
+    shallowEqual,
+  );
+  const targetBinCode = useBinCode(values.targetBinId);
+  const error = useTransferError(item, source);
+  const largeCountSides = [source, target]
+    .filter(Boolean)
+    .filter(hasLargeCount);
+  const closeSheet = () => setSheetType(null);
+  const { submitBooking, isSaving } = useBookingSubmission(
+    transferStock,
+    () => {
+      dispatch(
+        showToast({
+          tone: 'success',
+          textKey: 'moveStock.queued',
+          values: { bin: targetBinCode },
+          detail: item.description,
+        }),
+      );
+      onDone();
+    },
+  );
+
+  function submitTransfer() {
+    closeSheet();
+    submitBooking(values);
+  }
+
+  function requestTransfer() {
+    if (target === null) {
+      setSheetType('targetBinId');
+    } else if (largeCountSides.length > 0) {
+      setSheetType('largeCounts');
+    } else {
+      submitTransfer();
+    }
+  }
+
+  function renderSheet() {
+    switch (sheetType) {
+      case null:
+        return null;
+      case 'keypad':
+        return (
+          <KeypadSheet
+            item={item}
+            initialQty={values.quantity}
+            saveLabel={t('moveStock.saveQuantity')}
+            onSave={quantity => form.updateValues({ quantity })}
+            onScan={form.scanCode}
+            onClose={closeSheet}
+          />
+        );
+      case 'largeCounts':
+        return (
+          <LargeCountsSheet
+            item={item}
+            sides={largeCountSides}
+            onConfirm={submitTransfer}
+            onClose={closeSheet}
+          />
+        );
+      default:
+        return <BinSheet form={form} field={sheetType} onClose={closeSheet} />;
+    }
+  }
+
+  return (
+    <Screen
+      title={t('moveStock.title')}
+      sheet={renderSheet()}
+      footer={
+        <ButtonRow>
+          {isCameraEnabled && (
+            <CameraButton
+              label={t('moveStock.scanBin')}
+              isOpen={isCameraOpen}
+              onToggle={onToggleCamera}
+            />
+          )}
+          <Button
+            label={t('moveStock.moveQuantity', {
+              quantity: formatQuantity(values.quantity, item.unit),
+            })}
+            isBusy={isSaving}
+            disabled={values.quantity === 0 || error !== null}
+            onPress={requestTransfer}
+          />
+        </ButtonRow>
+      }
+    >
+      {isCameraEnabled && isCameraOpen && (
+        <CameraPanel hint={t('moveStock.targetHint')} />
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={contentStyles.form}
+      >
+        <QuantityCard
+          item={item}
+          form={form}
+          availableQty={source.currentQty}
+          // The stock includes the transfer as soon as it is stored, shortly before the step closes.
+          error={isSaving ? null : error}
+          onOpenKeypad={() => setSheetType('keypad')}
+        />
+        <TransferBins
+          item={item}
+          form={form}
+          source={source}
+          target={target}
+          onChooseBin={setSheetType}
+        />
+        <OtherLocations
+          item={item}
+          form={form}
+          field={
+            source.currentQty <= 0 || values.isCountedInTarget
+              ? 'binId'
+              : 'targetBinId'
+          }
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
