@@ -8,7 +8,7 @@ import { selectSampleLabels } from './selectSampleLabels';
 
 const FRAME_INTERVAL_MS = 100;
 
-/** A shelf of sample labels. Pressing one holds it in front of the camera. */
+/** A shelf of sample labels. A tap shows one to the camera, and a long press holds it there. */
 export function FakeCameraView({
   camera,
   isActive,
@@ -54,6 +54,8 @@ export function FakeCameraView({
             code={code}
             caption={caption}
             onPress={() => camera.queueCode(code)}
+            onLongPress={() => camera.showCodes([code])}
+            onPressOut={() => camera.showCodes([])}
           />
         ))}
       </ScrollView>

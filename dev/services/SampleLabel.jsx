@@ -15,12 +15,12 @@ function listBarStyles(code) {
   });
 }
 
-export function SampleLabel({ code, caption, onPress }) {
+export function SampleLabel({ code, caption, ...touchableProps }) {
   return (
     <Touchable
       aria-label={`Sample label ${code}`}
       style={styles.label}
-      onPress={onPress}
+      {...touchableProps}
     >
       <View style={styles.bars}>
         {listBarStyles(code).map((barStyle, index) => (

@@ -47,5 +47,5 @@ export function ResultRow({ item, systemQty, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  stock: { maxWidth: '36%', textAlign: 'right' },
+  stock: { maxWidth: '44%', textAlign: 'right' },
 });
