@@ -82,6 +82,60 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /bins/{binId}/empty-confirmations:
+    post:
+      operationId: confirmEmptyBin
+      description: Confirm that a bin without stock is empty. Nothing is booked in
+        the ERP.
+      parameters:
+      - in: path
+        name: binId
+        schema:
+          type: string
+        required: true
+      tags:
+      - bins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmptyBinConfirmationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /bins/{binId}/stock:
     get:
       operationId: getBinStock
@@ -499,6 +553,135 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /presence:
+    put:
+      operationId: savePresence
+      description: Show this session's user as counting a bin, for the next 150 seconds.
+      tags:
+      - presence
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PresenceRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deletePresence
+      description: Stop showing this session's user as counting.
+      tags:
+      - presence
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /recounts:
+    post:
+      operationId: requestRecount
+      description: Flag a line for a recount and send the shift a message. A repeat
+        does nothing.
+      tags:
+      - recounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecountRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /warehouses:
     get:
       operationId: listWarehouses
@@ -530,6 +713,63 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{warehouseId}/bin-statuses:
+    get:
+      operationId: getBinStatuses
+      description: Return which bins are counted, being counted or flagged for a recount.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+        description: The previous response's asOf.
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BinStatuses'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -653,8 +893,248 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /warehouses/{warehouseId}/count:
+    get:
+      operationId: getCountProgress
+      description: Return the totals of the current count, for the warehouse and for
+        each aisle.
+      parameters:
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CountProgress'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: startCount
+      description: Start a new count, in which every bin is uncounted. No booking
+        changes.
+      parameters:
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{warehouseId}/count/differences:
+    get:
+      operationId: getDifferencePage
+      description: List the current count's lines that have a difference, largest
+        first.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          default: 0
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DifferencePage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /warehouses/{warehouseId}/count/report:
+    post:
+      operationId: requestReport
+      description: Mail the current count as a CSV file to the lead's address in the
+        ERP.
+      parameters:
+      - in: path
+        name: warehouseId
+        schema:
+          type: string
+        required: true
+      tags:
+      - warehouses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
 components:
   schemas:
+    AisleProgress:
+      type: object
+      properties:
+        aisle:
+          type: string
+        binCount:
+          type: integer
+        countedBinCount:
+          type: integer
+        differingBinCount:
+          type: integer
+          description: Counted bins with a difference.
+      required:
+      - aisle
+      - binCount
+      - countedBinCount
+      - differingBinCount
     Barcode:
       type: object
       properties:
@@ -685,6 +1165,38 @@ components:
       - id
       - label
       - warehouseId
+    BinStatuses:
+      type: object
+      properties:
+        asOf:
+          type: string
+          format: date-time
+        countStartedAt:
+          type: string
+          format: date-time
+        isIncremental:
+          type: boolean
+          description: If false, a bin without a summary is uncounted. If true, it
+            is unchanged.
+        summaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/BinSummary'
+        recounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenRecount'
+        presences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Presence'
+      required:
+      - asOf
+      - countStartedAt
+      - isIncremental
+      - presences
+      - recounts
+      - summaries
     BinStock:
       type: object
       properties:
@@ -699,6 +1211,29 @@ components:
       required:
       - lines
       - stockAsOf
+    BinSummary:
+      type: object
+      description: A bin is counted if countedAt is set and remainingLineCount is
+        0.
+      properties:
+        binId:
+          type: string
+        countedLineCount:
+          type: integer
+        remainingLineCount:
+          type: integer
+        differenceCount:
+          type: integer
+        countedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - binId
+      - countedAt
+      - countedLineCount
+      - differenceCount
+      - remainingLineCount
     BookingBatchRequest:
       type: object
       properties:
@@ -909,6 +1444,37 @@ components:
       - itemIds
       - quantities
       - stockAsOf
+    CountProgress:
+      type: object
+      properties:
+        asOf:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for the last 7 days.
+        binCount:
+          type: integer
+        countedBinCount:
+          type: integer
+        countedLineCount:
+          type: integer
+        differenceCount:
+          type: integer
+        aisles:
+          type: array
+          items:
+            $ref: '#/components/schemas/AisleProgress'
+      required:
+      - aisles
+      - asOf
+      - binCount
+      - countedBinCount
+      - countedLineCount
+      - differenceCount
+      - startedAt
     DeviceRequest:
       type: object
       properties:
@@ -924,6 +1490,27 @@ components:
       required:
       - pushToken
       - warehouseId
+    DifferencePage:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineDifference'
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - lines
+    EmptyBinConfirmationRequest:
+      type: object
+      properties:
+        asOf:
+          type: string
+          format: date-time
+          description: The latest server time that the device knew when its user confirmed.
+      required:
+      - asOf
     Error:
       type: object
       properties:
@@ -999,6 +1586,66 @@ components:
       - isTracked
       - number
       - systemQty
+      - unit
+    LineCount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        systemQty:
+          type: number
+          format: double
+        countedQty:
+          type: number
+          format: double
+          description: With the count's corrections applied.
+        countedBy:
+          type: string
+        bookedAt:
+          type: string
+          format: date-time
+      required:
+      - bookedAt
+      - countedBy
+      - countedQty
+      - id
+      - systemQty
+    LineDifference:
+      type: object
+      properties:
+        binId:
+          type: string
+        binCode:
+          type: string
+        itemId:
+          type: string
+        number:
+          type: string
+        description:
+          type: string
+        unit:
+          type: string
+        difference:
+          type: number
+          format: double
+          description: The stock change of all of the line's counts.
+        isRecountRequested:
+          type: boolean
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineCount'
+          description: Oldest first.
+      required:
+      - binCode
+      - binId
+      - counts
+      - description
+      - difference
+      - isRecountRequested
+      - itemId
+      - number
       - unit
     LoginRequest:
       type: object
@@ -1087,6 +1734,120 @@ components:
       required:
       - text
       - warehouseId
+    OpenRecount:
+      type: object
+      properties:
+        binId:
+          type: string
+        itemId:
+          type: string
+        requestedBy:
+          type: string
+        requestedAt:
+          type: string
+          format: date-time
+      required:
+      - binId
+      - itemId
+      - requestedAt
+      - requestedBy
+    Presence:
+      type: object
+      properties:
+        binId:
+          type: string
+          maxLength: 64
+        userId:
+          type: string
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        expiresInSeconds:
+          type: integer
+          readOnly: true
+      required:
+      - binId
+      - displayName
+      - expiresInSeconds
+      - userId
+    PresenceRequest:
+      type: object
+      properties:
+        binId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - binId
+    RecountRequest:
+      type: object
+      properties:
+        warehouseId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        text:
+          type: string
+          minLength: 1
+          description: 1 to 200 code points after trimming and NFC normalization.
+        countId:
+          type: string
+          format: uuid
+          description: The id of the line's latest count.
+      required:
+      - countId
+      - text
+      - warehouseId
+    Report:
+      type: object
+      properties:
+        recipient:
+          type: string
+          format: email
+          readOnly: true
+      required:
+      - recipient
+    ReportRequest:
+      type: object
+      properties:
+        language:
+          enum:
+          - en
+          - de
+          - es
+          - fr
+          - pl
+          - ro
+          type: string
+          description: |-
+            * `en` - en
+            * `de` - de
+            * `es` - es
+            * `fr` - fr
+            * `pl` - pl
+            * `ro` - ro
+          x-spec-enum-id: 1e45e04d231b81ce
+          writeOnly: true
+        decimalSign:
+          enum:
+          - .
+          - ','
+          type: string
+          description: |-
+            * `.` - .
+            * `,` - ,
+          x-spec-enum-id: c9fd0364d1878ff7
+          writeOnly: true
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+          writeOnly: true
+      required:
+      - decimalSign
+      - language
+      - utcOffsetMinutes
     Session:
       type: object
       properties:

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from accounts.models import UserSession
 from accounts.tokens import issue_token
+from inventory.serializers import WarehouseSerializer
 
 
 class LoginSerializer(serializers.Serializer[Any]):
@@ -16,12 +17,6 @@ class LoginSerializer(serializers.Serializer[Any]):
     def validate_one_time_code(self, one_time_code: str) -> str:
         # Authenticator apps show the code in groups, such as "123 456".
         return "".join(one_time_code.split())
-
-
-class SessionWarehouseSerializer(serializers.Serializer[Any]):
-    id = serializers.CharField(source="erp_id")
-    code = serializers.CharField()
-    name = serializers.CharField()
 
 
 class SessionSerializer(serializers.Serializer[UserSession]):
@@ -41,6 +36,6 @@ class SessionSerializer(serializers.Serializer[UserSession]):
     def get_roles(self, session: UserSession) -> list[str]:
         return ["operator", "lead"] if session.user.is_lead else ["operator"]
 
-    @extend_schema_field(SessionWarehouseSerializer(many=True))
+    @extend_schema_field(WarehouseSerializer(many=True))
     def get_warehouses(self, session: UserSession) -> Any:
-        return SessionWarehouseSerializer(session.user.warehouses.order_by("code"), many=True).data
+        return WarehouseSerializer(session.user.warehouses.order_by("code"), many=True).data
