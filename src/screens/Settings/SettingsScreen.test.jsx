@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { bookItem, countItem } from '../../../dev/testing/counting';
-import { BOLT } from '../../../dev/testing/fixtures';
+import { BIN_B08, BOLT } from '../../../dev/testing/fixtures';
 import {
   openMenuEntry,
   pressButton,
@@ -10,6 +10,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { queryWedgeInput } from '../../../dev/testing/scanner';
 import { startDevice } from '../../../dev/testing/TestDevice';
+import { openBin } from '../../store/preferences/slice';
 
 async function openSettings(device) {
   await renderApp(device);
@@ -119,6 +120,7 @@ describe('sign-out with a booking queued offline', () => {
     const device = await startDevice();
     await device.setIsOnline(false);
     await bookItem(device, BOLT, 118);
+    await device.dispatch(openBin({ binId: BIN_B08.id }));
     await openSettings(device);
     await pressButton('Sign out');
   });

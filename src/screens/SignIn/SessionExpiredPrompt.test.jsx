@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import logins from '../../../dev/seed/logins.json';
 import { bookItem } from '../../../dev/testing/counting';
-import { BOLT, BOLT_BARCODE } from '../../../dev/testing/fixtures';
+import { BIN_B08, BOLT, BOLT_BARCODE } from '../../../dev/testing/fixtures';
 import {
   advanceTime,
   pressButton,
@@ -12,6 +12,7 @@ import {
 import { scanCode } from '../../../dev/testing/scanner';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { MINUTE_MS } from '../../domain/duration';
+import { openBin } from '../../store/preferences/slice';
 
 let device;
 
@@ -27,6 +28,7 @@ beforeEach(async () => {
   device = await startDevice();
   await device.setIsOnline(false);
   await bookItem(device, BOLT, 118);
+  await device.dispatch(openBin({ binId: BIN_B08.id }));
   await renderApp(device);
   const restoreHandler = device.server.setError(
     'POST /bookings',
