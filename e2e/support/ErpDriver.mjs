@@ -15,6 +15,14 @@ export class ErpDriver {
     return (await this.http.get(`/items/${itemNumber}`)).data;
   }
 
+  async getQuantity(binCode, itemNumber) {
+    const { data: rows } = await this.http.get('/stock');
+    const stockRow = rows.find(
+      row => row.binCode === binCode && row.itemNumber === itemNumber,
+    );
+    return stockRow?.quantity ?? 0;
+  }
+
   async addMovement({ binCode, itemNumber, quantityChange }) {
     await this.http.post('/movements', { binCode, itemNumber, quantityChange });
   }
