@@ -1,4 +1,6 @@
+import time
 from collections.abc import Iterator
+from http import HTTPStatus
 from typing import Any
 
 import requests
@@ -10,6 +12,7 @@ from erp.http import send_request
 
 SESSION_COOKIE = "session_id"
 PAGE_SIZE = 2000
+DEADLINE_MARGIN_SECONDS = 3
 
 Record = dict[str, Any]
 Domain = list[Any]
@@ -22,6 +25,13 @@ class OdooClient:
         self.connector = connector
         self.has_submitted = False
 
+    def is_near_deadline(self) -> bool:
+        return self.connector.deadline - time.monotonic() < DEADLINE_MARGIN_SECONDS
+
+    def should_defer_lines(self) -> bool:
+        """A timeout after a first booking would leave the outcome of every line unknown."""
+        return self.has_submitted and self.is_near_deadline()
+
     def send_request(self, method: str, path: str, **arguments: Any) -> requests.Response:
         token = self.connector.session_token
         response = send_request(
@@ -30,6 +40,10 @@ class OdooClient:
         # Odoo 19 replaces the session id every few hours, in any response.
         self.connector.session_token = response.cookies.get(SESSION_COOKIE) or token
         return response
+
+    def select_database(self) -> None:
+        """An Odoo with several databases responds with 404 until the session has one."""
+        self.send_request("GET", "/web/login", params={"db": self.connector.options["database"]})
 
     def post_json(
         self, path: str, params: Record, *, is_submission: bool = False
@@ -44,11 +58,13 @@ class OdooClient:
         self, model: str, method: str, *args: Any, is_submission: bool = False, **kwargs: Any
     ) -> Any:
         """Call `method` in one Odoo transaction. Set `is_submission` if it can book stock."""
-        response = self.post_json(
-            f"/web/dataset/call_kw/{model}/{method}",
-            {"model": model, "method": method, "args": args, "kwargs": kwargs},
-            is_submission=is_submission,
-        )
+        path = f"/web/dataset/call_kw/{model}/{method}"
+        params = {"model": model, "method": method, "args": args, "kwargs": kwargs}
+        response = self.post_json(path, params, is_submission=is_submission)
+        if response.status_code == HTTPStatus.NOT_FOUND and not is_submission:
+            # An expired session has lost its database. With it, Odoo reports the expiry.
+            self.select_database()
+            response = self.post_json(path, params)
         result = parse_result(response, OutcomeUnknownError if is_submission else UnavailableError)
         self.has_submitted |= is_submission
         return result

@@ -17,6 +17,7 @@ from erp.connectors.odoo.quants import sum_quants
 from erp.connectors.odoo.references import describe_booking
 from erp.connectors.odoo.rejections import (
     CONFIRMATION_REQUIRED,
+    DEFERRED,
     STALE_STOCK,
     Rejections,
     build_error_rejection,
@@ -52,13 +53,16 @@ class CountSubmission:
 
     def book_batch(self, lines: Sequence[ErpBookingLine]) -> Rejections:
         """Odoo does not name the line that it refuses, so a refused batch is bisected."""
+        if self.client.should_defer_lines():
+            return reject_lines(lines, DEFERRED)
         try:
             rejection = self.run_wizard(lines)
         except MissingRecordError:
             # Odoo deletes empty and duplicate quants at any time.
             rejection = STALE_STOCK
         except (RefusedError, PermissionDeniedError) as error:
-            if len(lines) > 1 and self.split_count < MAX_SPLIT_COUNT:
+            can_split = self.split_count < MAX_SPLIT_COUNT and not self.client.is_near_deadline()
+            if len(lines) > 1 and can_split:
                 self.split_count += 1
                 middle = len(lines) // 2
                 return self.book_batch(lines[:middle]) | self.book_batch(lines[middle:])

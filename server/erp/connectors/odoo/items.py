@@ -6,7 +6,7 @@ from erp.connectors.odoo.client import Domain, OdooClient, Record, select_fields
 from erp.connectors.odoo.conversions import format_datetime, parse_ids, parse_quantity
 from erp.connectors.odoo.versions import get_major_version
 from erp.units import normalize_unit
-from erp.values import ErpBarcode, ErpItem
+from erp.values import PIECE_UNIT, ErpBarcode, ErpItem
 
 PRODUCT_FIELDS = select_fields(
     "default_code",
@@ -28,6 +28,10 @@ def list_items(
     client: OdooClient, changed_since: datetime | None, item_ids: Collection[str] | None
 ) -> Iterator[ErpItem]:
     version = get_major_version(client)
+    # The name of this unit can be changed and translated.
+    _, piece_unit_id = client.call_method(
+        "ir.model.data", "check_object_reference", "uom", "product_uom_unit"
+    )
     products = client.search_records(
         "product.product",
         build_domain(version, changed_since, item_ids),
@@ -37,7 +41,7 @@ def list_items(
         # All users of a tenant share one copy of the catalog, so it has one language.
         lang=client.connector.options.get("language", "en_US"),
     )
-    return (parse_item(product, version) for product in products)
+    return (parse_item(product, version, piece_unit_id) for product in products)
 
 
 def build_domain(
@@ -55,7 +59,8 @@ def build_domain(
     return domain or [("is_storable", "=", True)]
 
 
-def parse_item(product: Record, version: int) -> ErpItem:
+def parse_item(product: Record, version: int, piece_unit_id: int) -> ErpItem:
+    unit = product["uom_id"]
     barcodes = [ErpBarcode(product["barcode"], Decimal(1))] + [
         ErpBarcode(pack["barcode"], get_pack_quantity(pack, product, version))
         for pack in product[PACK_RELATIONS[version]]
@@ -64,7 +69,7 @@ def parse_item(product: Record, version: int) -> ErpItem:
         id=str(product["id"]),
         number=product["default_code"] or f"#{product['id']}",
         description=product["display_name"],
-        unit=normalize_unit(product["uom_id"]["name"]),
+        unit=PIECE_UNIT if unit["id"] == piece_unit_id else normalize_unit(unit["name"]),
         barcodes=tuple(barcode for barcode in barcodes if barcode.code and barcode.pack_qty > 0),
         is_tracked=is_tracked(product),
         is_archived=not (product["active"] and product["is_storable"]),

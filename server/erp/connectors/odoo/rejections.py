@@ -16,6 +16,8 @@ Rejections = dict[UUID, ErpRejection]
 REJECTED_CODE = "erp_rejected"
 
 STALE_STOCK = ErpRejection(STALE_STOCK_CODE, "The stock changed in Odoo during the booking.")
+# This code makes the caller submit the line again.
+DEFERRED = ErpRejection(STALE_STOCK_CODE, "No time was left to send this line to Odoo.")
 UNKNOWN_BIN = ErpRejection("unknown_bin", "This bin is archived or no longer exists in Odoo.")
 UNKNOWN_TARGET_BIN = ErpRejection(
     REJECTED_CODE, "The target bin is archived or no longer exists in Odoo."

@@ -1,4 +1,4 @@
-"""Books a transfer as an internal picking: one call creates it and a second one validates it."""
+"""Books a transfer as an internal picking. Only the validation of a picking moves stock."""
 
 from erp.connectors.odoo.client import OdooClient, Record, select_fields
 from erp.connectors.odoo.errors import RefusedError
@@ -7,6 +7,7 @@ from erp.connectors.odoo.quants import get_quants_by_item, has_stock_changed
 from erp.connectors.odoo.references import describe_booking
 from erp.connectors.odoo.rejections import (
     CONFIRMATION_REQUIRED,
+    DEFERRED,
     STALE_STOCK,
     TRANSFER_CANCELLED,
     build_error_rejection,
@@ -15,9 +16,13 @@ from erp.connectors.odoo.versions import get_major_version
 from erp.errors import PermissionDeniedError
 from erp.values import ErpBookingLine, ErpRejection
 
+PICKING_FIELDS = select_fields("state", move_ids=select_fields(move_line_ids=select_fields("id")))
+
 
 def book_transfer(client: OdooClient, line: ErpBookingLine) -> ErpRejection | None:
     """Book `line`, or return its rejection."""
+    if client.should_defer_lines():
+        return DEFERRED
     try:
         picking = create_or_get_picking(client, line)
     except (RefusedError, PermissionDeniedError) as error:
@@ -26,10 +31,10 @@ def book_transfer(client: OdooClient, line: ErpBookingLine) -> ErpRejection | No
         return None
     if picking["state"] == "cancel":
         return TRANSFER_CANCELLED
+    link_move_lines(client, picking)
     rejection = validate_picking(client, picking["id"], line)
     if rejection:
-        # An open picking reserves stock, and anyone could validate it in Odoo.
-        client.call_method("stock.picking", "unlink", [picking["id"]])
+        cancel_picking(client, picking["id"])
     return rejection
 
 
@@ -37,13 +42,15 @@ def create_or_get_picking(client: OdooClient, line: ErpBookingLine) -> Record:
     """Odoo refuses a duplicate name, so an earlier attempt's picking is reused."""
     values = build_picking_values(client, line)
     try:
-        return {"id": client.call_method("stock.picking", "create", values), "state": "draft"}
+        pickings: list[Record] = client.call_method(
+            "stock.picking", "web_save", [], values, PICKING_FIELDS
+        )
     except RefusedError:
         domain = [("name", "=", values["name"])]
-        picking = next(client.search_records("stock.picking", domain, select_fields("state")), None)
-        if picking is None:
+        pickings = list(client.search_records("stock.picking", domain, PICKING_FIELDS))
+        if not pickings:
             raise
-        return picking
+    return pickings[0]
 
 
 def build_picking_values(client: OdooClient, line: ErpBookingLine) -> Record:
@@ -79,6 +86,12 @@ def build_picking_values(client: OdooClient, line: ErpBookingLine) -> Record:
     }
 
 
+def link_move_lines(client: OdooClient, picking: Record) -> None:
+    """A picking does not list the move lines that were created through its moves."""
+    move_line_ids = [line["id"] for move in picking["move_ids"] for line in move["move_line_ids"]]
+    client.call_method("stock.move.line", "write", move_line_ids, {"picking_id": picking["id"]})
+
+
 def validate_picking(
     client: OdooClient, picking_id: int, line: ErpBookingLine
 ) -> ErpRejection | None:
@@ -96,3 +109,11 @@ def validate_picking(
     except (RefusedError, PermissionDeniedError) as error:
         return build_error_rejection(error)
     return CONFIRMATION_REQUIRED if get_dialog_model(result) else None
+
+
+def cancel_picking(client: OdooClient, picking_id: int) -> None:
+    """An open picking reserves stock, and a stock user may not delete it."""
+    client.call_method("stock.picking", "action_cancel", [picking_id])
+    # The next attempt of a stale line needs the name.
+    values = {"name": f"Tallybin/cancelled/{picking_id}"}
+    client.call_method("stock.picking", "write", [picking_id], values)

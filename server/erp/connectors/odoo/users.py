@@ -37,6 +37,7 @@ def start_session(client: OdooClient, username: str, password: str, one_time_cod
 
 def submit_one_time_code(client: OdooClient, one_time_code: str) -> None:
     """Odoo accepts the code only through its HTML form."""
+    client.select_database()
     csrf_token = CSRF_TOKEN_PATTERN.search(client.send_request("GET", ONE_TIME_CODE_PATH).text)
     if csrf_token is None:
         raise UnavailableError(f"{ONE_TIME_CODE_PATH} responded with no csrf_token.")

@@ -8,6 +8,7 @@ from erp.connectors.odoo.connector import OdooConnector
 from erp.connectors.odoo.protocol import Command
 from erp.connectors.odoo.versions import get_major_version
 from erp.tests.contract.support import generate_code
+from erp.tests.odoo.fake.seed import GROUPS_FIELDS
 
 TIMEOUT_SECONDS = 24 * 60 * 60
 GROUPS_BY_ROLE = {
@@ -47,13 +48,20 @@ class OdooAdmin:
         module, name = external_id.split(".")
         return self.client.call_method("ir.model.data", "check_object_reference", module, name)[1]
 
-    def create_user(self, role):
+    def create_user(self, role, **values):
         """Return the new user's username and password."""
         username, password = generate_code(), secrets.token_urlsafe()
-        groups_field = "groups_id" if self.version == 18 else "group_ids"
-        groups = {groups_field: [(Command.LINK, self.resolve_external_id(GROUPS_BY_ROLE[role]))]}
-        self.create_record("res.users", name=username, login=username, password=password, **groups)
+        group_id = self.resolve_external_id(GROUPS_BY_ROLE[role])
+        values[GROUPS_FIELDS[self.version]] = [(Command.LINK, group_id)]
+        self.create_record("res.users", name=username, login=username, password=password, **values)
         return username, password
+
+    def create_unit(self, name, rounding):
+        """In Odoo 19, every unit has the rounding of the database."""
+        if self.version == 19:
+            return self.create_record("uom.uom", name=name)
+        category_id = self.create_record("uom.category", name=name)
+        return self.create_record("uom.uom", name=name, rounding=rounding, category_id=category_id)
 
     def add_pack_barcode(self, item_id, barcode):
         values = {"product_id": int(item_id), "barcode": barcode.code}

@@ -5,7 +5,7 @@ from erp.tests.contract.harness import ErpHarness
 
 STAGE_CALL = "stock.inventory.adjustment.name/web_save"
 APPLY_CALL = "stock.inventory.adjustment.name/action_apply"
-CREATE_PICKING_CALL = "stock.picking/create"
+CREATE_PICKING_CALL = "stock.picking/web_save"
 VALIDATE_PICKING_CALL = "stock.picking/button_validate"
 UNIT_EXTERNAL_IDS = {"pcs": "uom.product_uom_unit", "kg": "uom.product_uom_kgm"}
 
@@ -76,12 +76,23 @@ class OdooHarness(ErpHarness):
     def find_item_records(self, model, item_id, *field_names, **values):
         return self.admin.find_records(model, field_names, product_id=int(item_id), **values)
 
+    def call_quant_method(self, method, line):
+        quants = self.find_item_records("stock.quant", line.item_id, location_id=int(line.bin_id))
+        self.admin.client.call_method("stock.quant", method, [quant["id"] for quant in quants])
+
+    def delete_empty_quants(self):
+        """Odoo does so whenever a user opens the Physical Inventory list."""
+        self.admin.client.call_method("stock.quant", "action_view_inventory")
+
+    def has_staged_count(self, item_id):
+        return bool(self.find_item_records("stock.quant", item_id, inventory_quantity_set=True))
+
     def get_quantity(self, bin_id, item_id):
         quants = self.find_item_records("stock.quant", item_id, "quantity", location_id=int(bin_id))
         return round(Decimal(sum(quant["quantity"] for quant in quants)), 6)
 
     def count_movements(self, item_id):
-        return len(self.find_item_records("stock.move.line", item_id, "id", state="done"))
+        return len(self.find_item_records("stock.move.line", item_id, state="done"))
 
     def expire_session(self, session_token):
         self.create_connector(session_token).end_session()

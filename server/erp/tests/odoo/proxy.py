@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from http.server import BaseHTTPRequestHandler
 
 import requests
+from urllib3 import HTTPHeaderDict
 
 from dev.fake_erp.server import LoopbackTlsServer
 
@@ -31,7 +32,10 @@ class Response:
 
 
 def filter_headers(headers):
-    return {name: value for name, value in headers.items() if name.lower() in FORWARDED_HEADERS}
+    """Unlike a dict, the result keeps each of several Set-Cookie headers."""
+    return HTTPHeaderDict(
+        entry for entry in headers.items() if entry[0].lower() in FORWARDED_HEADERS
+    )
 
 
 def forward_request(origin, request):
@@ -43,7 +47,7 @@ def forward_request(origin, request):
         allow_redirects=False,
         timeout=300,
     )
-    return Response(response.status_code, response.content, filter_headers(response.headers))
+    return Response(response.status_code, response.content, filter_headers(response.raw.headers))
 
 
 class OdooProxy(LoopbackTlsServer):
@@ -100,7 +104,8 @@ class ProxyHandler(BaseHTTPRequestHandler):
             self.close_connection = True
             return
         self.send_response_only(response.status)
-        for name, value in (response.headers | {"Content-Length": len(response.body)}).items():
+        self.send_header("Content-Length", len(response.body))
+        for name, value in response.headers.items():
             self.send_header(name, value)
         self.end_headers()
         self.wfile.write(response.body)

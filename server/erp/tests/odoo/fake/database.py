@@ -147,8 +147,4 @@ class Database:
                 raise OdooError("builtins.ValueError", f"Invalid command for {name}: {command}")
 
     def delete(self, record):
-        for name, field in self.schema[record["_model"]].items():
-            if isinstance(field, One2many):
-                for child in self.get_related(record, name):
-                    self.delete(child)
         del self.tables[record["_model"]][record["id"]]

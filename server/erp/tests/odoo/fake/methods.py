@@ -12,8 +12,8 @@ def call_method(database, user, model, method, args, kwargs):
             return search_records(database, model, **kwargs)
         case _, "create", [values]:
             return database.create(model, **values)["id"]
-        case "stock.inventory.adjustment.name", "web_save", [[], values, specification]:
-            if not context.get("inventory_mode"):
+        case _, "web_save", [[], values, specification]:
+            if "quant_ids" in values and not context.get("inventory_mode"):
                 raise OdooError("AccessError", "You are not allowed to create quants.")
             return [database.read(database.create(model, **values), specification)]
         case "stock.move.line", "fields_get", [["quantity"], ["digits"]]:
@@ -23,6 +23,8 @@ def call_method(database, user, model, method, args, kwargs):
             return [entry["model"], entry["res_id"]]
         case "res.users", "context_get", []:
             return {"lang": user["lang"], "tz": False, "uid": user["id"]}
+        case "stock.quant", "action_view_inventory", []:
+            return database.delete_empty_quants()
     records = [database.get_record(model, record_id) for record_id in args[0]]
     return call_record_method(database, user, records, (model, method, args[1:]))
 
@@ -35,12 +37,18 @@ def call_record_method(database, user, records, call):
             for record in records:
                 database.write(record, **values)
             return True
-        case _, "unlink", []:
+        case "ir.rule", "unlink", []:
             for record in records:
                 database.delete(record)
             return True
         case "res.users", "has_group", [external_id]:
             return has_group(database, *records, external_id)
+        case "auth_totp.wizard", "enable", []:
+            check = database.create("res.users.identitycheck", wizard_id=records[0]["id"])
+            return {"res_model": check["_model"], "res_id": check["id"]}
+        case "res.users.identitycheck", "run_check", []:
+            [secret] = database.get_path_values(*records, "wizard_id.secret")
+            return database.write(user, totp_secret=secret)
         case "stock.inventory.adjustment.name", "action_apply", []:
             return database.apply_wizard(*records, user)
         case "stock.quant", "action_apply_inventory", []:

@@ -59,8 +59,10 @@ SHARED_SCHEMA = {
     "res.partner": {"name": REQUIRED},
     "res.users": {
         **{"name": REQUIRED, "login": REQUIRED, "password": REQUIRED, "lang": "en_US"},
-        **declare_optional("email"),
+        **declare_optional("email", "totp_secret"),
     },
+    "auth_totp.wizard": {"user_id": Many2one("res.users"), "secret": REQUIRED, "code": False},
+    "res.users.identitycheck": {"wizard_id": Many2one("auth_totp.wizard"), "password": False},
     "uom.uom": {"name": REQUIRED, "rounding": 0.01},
     "product.product": {
         **{"name": REQUIRED, "display_name": relate_field("name"), "active": True},
@@ -99,7 +101,7 @@ SHARED_SCHEMA = {
     },
     "stock.move.line": {
         **{"move_id": Many2one("stock.move"), "quantity": REQUIRED, **ROUTE, **PRODUCT},
-        **declare_optional("date", "picked", "company_id"),
+        **declare_optional("date", "picked", "company_id", "picking_id"),
         **{name: relate_field(f"move_id.{name}") for name in ("state", "is_inventory")},
         "quantity_product_uom": relate_field("quantity"),
     },
@@ -108,7 +110,8 @@ SHARED_SCHEMA = {
 SCHEMA_ADDITIONS = {
     18: {
         "res.users": {"groups_id": Many2many("res.groups")},
-        "uom.uom": {"factor": 1.0},
+        "uom.category": {"name": REQUIRED},
+        "uom.uom": {"factor": 1.0, "category_id": Many2one("uom.category")},
         "product.product": {"packaging_ids": One2many("product.packaging", "product_id")},
         "product.packaging": {"name": REQUIRED, "barcode": False, "qty": 1.0, **PRODUCT},
         "stock.move": {"name": REQUIRED},

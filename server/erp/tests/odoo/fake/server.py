@@ -12,8 +12,12 @@ from erp.tests.odoo.fake.seed import create_database
 from erp.tests.odoo.fake.sessions import SessionStore
 from erp.tests.odoo.proxy import Response
 
+PATHS_WITHOUT_DATABASE = {"/web/webclient/version_info", "/web/session/authenticate"}
+
 
 class FakeOdoo:
+    """Behaves like an Odoo that serves several databases, which is the harder case."""
+
     database_name = "warehouse"
 
     def __init__(self, version):
@@ -27,16 +31,23 @@ class FakeOdoo:
         cookie = SimpleCookie(request.headers.get("Cookie")).get("session_id")
         session_id = cookie.value if cookie else None
         session = self.session_store.get_session(session_id)
-        if request.path == "/web/login/totp":
-            response = self.handle_code_form(request, session)
-        else:
-            response = self.handle_json_rpc(request, session)
+        response = self.route_request(request, session)
         if self.rotates_every_session:
             self.session_store.rotate_session(session)
         if session.id != session_id:
             response.headers["Set-Cookie"] = f"session_id={session.id}; HttpOnly; Path=/"
         response.headers["Date"] = formatdate(usegmt=True)
         return response
+
+    def route_request(self, request, session):
+        if request.path == f"/web/login?db={self.database_name}":
+            session.has_database = True
+            return Response(302, headers={"Location": request.path})
+        if not session.has_database and request.path not in PATHS_WITHOUT_DATABASE:
+            return Response(404)
+        if request.path == "/web/login/totp":
+            return self.handle_code_form(request, session)
+        return self.handle_json_rpc(request, session)
 
     def handle_code_form(self, request, session):
         html = f'<input type="hidden" name="csrf_token" value="{session.csrf_token}"/>'
@@ -72,7 +83,7 @@ class FakeOdoo:
             return {"uid": session.user_id}
         user = self.session_store.get_user(session)
         if request.path == "/web/session/destroy":
-            session.user_id = None
+            del self.session_store.sessions[session.id]
             return None
         assert request.call_name == f"{params['model']}/{params['method']}"
         return call_method(self.database, user, **params)

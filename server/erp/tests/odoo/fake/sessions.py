@@ -1,7 +1,9 @@
 import secrets
+import time
 from dataclasses import dataclass, field
 
 from erp.tests.odoo.fake.errors import OdooError
+from erp.tests.odoo.one_time_codes import TIME_STEP_SECONDS, generate_one_time_code
 
 COOLDOWN_FAILURE_COUNT = 10
 MAX_CODE_ATTEMPTS = {18: float("inf"), 19: 5}
@@ -11,6 +13,7 @@ MAX_CODE_ATTEMPTS = {18: float("inf"), 19: 5}
 class Session:
     id: str = field(default_factory=secrets.token_urlsafe)
     csrf_token: str = field(default_factory=secrets.token_hex)
+    has_database: bool = False
     user_id: int | None = None
     # The user whose password was correct, and whose one-time code is outstanding.
     pending_user_id: int | None = None
@@ -24,7 +27,6 @@ class SessionStore:
         self.sessions = {}
         self.failure_count = 0
         self.code_attempt_count = 0
-        self.one_time_codes_by_username = {}
 
     def get_session(self, session_id):
         session = self.sessions.get(session_id) or Session()
@@ -45,16 +47,19 @@ class SessionStore:
         users = self.database.search("res.users", login=username, password=password)
         self.record_attempt(bool(users), "Access Denied")
         session.pending_user_id = users[0]["id"]
-        if username not in self.one_time_codes_by_username:
+        if not users[0]["totp_secret"]:
             self.finish_sign_in(session)
 
     def check_one_time_code(self, session, code):
         self.code_attempt_count += 1
         if self.code_attempt_count > MAX_CODE_ATTEMPTS[self.database.version]:
             raise OdooError("AccessDenied", "You reached the limit of code verifications")
-        username = self.database.get_record("res.users", session.pending_user_id)["login"]
-        is_correct = "".join(code.split()) == self.one_time_codes_by_username[username]
-        self.record_attempt(is_correct, "Verification failed")
+        secret = self.database.get_record("res.users", session.pending_user_id)["totp_secret"]
+        valid_codes = [
+            generate_one_time_code(secret, time.time() + step * TIME_STEP_SECONDS)
+            for step in (-1, 0, 1)
+        ]
+        self.record_attempt("".join(code.split()) in valid_codes, "Verification failed")
         self.finish_sign_in(session)
 
     def record_attempt(self, is_correct, failure_message):
@@ -66,4 +71,5 @@ class SessionStore:
 
     def finish_sign_in(self, session):
         session.user_id = session.pending_user_id
+        session.has_database = True
         self.rotate_session(session)

@@ -124,3 +124,7 @@ class StockDatabase(Database):
             quant.update(
                 inventory_quantity=0.0, inventory_diff_quantity=0.0, inventory_quantity_set=False
             )
+
+    def delete_empty_quants(self):
+        for quant in self.search("stock.quant", quantity=0, inventory_quantity=0):
+            self.delete(quant)
