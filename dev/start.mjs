@@ -8,7 +8,7 @@ import {
   buildErpCommand,
   buildMetroCommand,
   buildPreviewCommand,
-  buildWorkerCommand,
+  buildWorkerCommands,
 } from './stack/commands.mjs';
 import { createDevEnvironment } from './stack/environment.mjs';
 import { DATA_DIRECTORY } from './stack/paths.mjs';
@@ -42,7 +42,7 @@ function runProcesses() {
   const commands = [
     buildErpCommand(PORTS.erp),
     buildApiCommand(PORTS.api, ['--reload', '--timeout-graceful-shutdown=2']),
-    buildWorkerCommand(DATA_DIRECTORY),
+    ...buildWorkerCommands(DATA_DIRECTORY),
     buildPreviewCommand(PORTS.preview),
     buildMetroCommand(PORTS.metro),
   ].map(({ name, directory, argv }) => ({
@@ -58,7 +58,7 @@ function runProcesses() {
 }
 
 async function printSummaryWhenReady() {
-  await Promise.all(Object.values(PORTS).map(waitForPort));
+  await Promise.all(Object.values(PORTS).map(port => waitForPort(port)));
   const { password, users } = JSON.parse(readFileSync('dev/seed/logins.json'));
   console.log(`
 Tallybin is running. Ctrl-C stops it.

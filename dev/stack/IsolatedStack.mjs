@@ -1,6 +1,6 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, mkdirSync, openSync, rmSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -8,12 +8,13 @@ import {
   buildApiCommand,
   buildErpCommand,
   buildPreviewCommand,
-  buildWorkerCommand,
+  buildWorkerCommands,
 } from './commands.mjs';
 import { createIsolatedEnvironment } from './environment.mjs';
-import { DATA_DIRECTORY } from './paths.mjs';
+import { DATA_DIRECTORY, PYTHON_EXECUTABLE, ROOT_DIRECTORY } from './paths.mjs';
 import { findFreePort, waitForPort } from './ports.mjs';
-import { prepareServer, registerTenant, runPython } from './python.mjs';
+import { spawnCleanupProcess, spawnProcessGroup } from './processes.mjs';
+import { prepareServer, registerTenant } from './python.mjs';
 
 /** The real server on free ports and a temporary database, for end-to-end tests and benchmarks. */
 export class IsolatedStack {
@@ -29,14 +30,30 @@ export class IsolatedStack {
     };
   }
 
-  /** Starts the API at `apiUrl`, and the Celery worker with beat. */
+  /** Starts the API at `apiUrl`, and the Celery workers with beat. */
   async startServer() {
     mkdirSync(this.directory, { recursive: true });
+    this.cleanupProcess = spawnCleanupProcess(
+      [
+        PYTHON_EXECUTABLE,
+        '-m',
+        'dev.stack.resources',
+        'delete',
+        this.directory,
+      ],
+      {
+        directory: ROOT_DIRECTORY,
+        environment: this.environment,
+        output: 'inherit',
+      },
+    );
     await prepareServer(this.environment);
     this.apiPort = await findFreePort();
     this.apiUrl = `https://localhost:${this.apiPort}`;
     this.environment.TALLYBIN_SERVER_URL = this.apiUrl;
-    await this.startProcess(buildWorkerCommand(this.directory));
+    for (const command of buildWorkerCommands(this.directory)) {
+      await this.startProcess(command);
+    }
     this.apiProcess = await this.startProcess(buildApiCommand(this.apiPort));
   }
 
@@ -68,20 +85,26 @@ export class IsolatedStack {
 
   async startProcess({ directory, argv, port }, environmentOverrides = {}) {
     const logDescriptor = openSync(this.logFile, 'a');
-    // Each process leads its own group, so that killProcess also ends its children.
-    const child = spawn(argv[0], argv.slice(1), {
-      cwd: directory,
-      env: { ...this.environment, ...environmentOverrides },
-      stdio: ['ignore', logDescriptor, logDescriptor],
-      detached: true,
+    const child = spawnProcessGroup(argv, {
+      directory,
+      environment: { ...this.environment, ...environmentOverrides },
+      output: logDescriptor,
     });
     closeSync(logDescriptor);
     this.runningProcesses.add(child);
     child.once('exit', () => this.runningProcesses.delete(child));
     if (port) {
-      await waitForPort(port);
+      await this.waitForStartup(child, port);
     }
     return child;
+  }
+
+  async waitForStartup(child, port) {
+    try {
+      await waitForPort(port, () => this.runningProcesses.has(child));
+    } catch (error) {
+      throw new Error(`${error.message} Log:\n${readFileSync(this.logFile)}`);
+    }
   }
 
   async killProcess(child) {
@@ -91,12 +114,15 @@ export class IsolatedStack {
     }
   }
 
-  /** Ends every process and deletes the database, the Redis keys and the directory. */
+  /**
+   * Ends every process and deletes the database, the Redis keys and the directory.
+   * The same happens if this process ends first.
+   */
   async deleteStack() {
     await Promise.all(
       [...this.runningProcesses].map(child => this.killProcess(child)),
     );
-    await runPython(['-m', 'dev.stack.resources', 'delete'], this.environment);
-    rmSync(this.directory, { recursive: true, force: true });
+    this.cleanupProcess.stdin.end();
+    await once(this.cleanupProcess, 'exit');
   }
 }

@@ -30,6 +30,7 @@ export function buildApiCommand(port, extraArguments = []) {
       `--port=${port}`,
       `--ssl-certfile=${CERTIFICATE_FILE}`,
       '--lifespan=off',
+      '--ws-per-message-deflate=false',
       '--log-level=warning',
       ...extraArguments,
     ],
@@ -37,9 +38,9 @@ export function buildApiCommand(port, extraArguments = []) {
   };
 }
 
-export function buildWorkerCommand(dataDirectory) {
+function buildWorkerCommand(queue, extraArguments) {
   return {
-    name: 'worker',
+    name: queue,
     directory: SERVER_DIRECTORY,
     argv: [
       PYTHON_EXECUTABLE,
@@ -48,12 +49,24 @@ export function buildWorkerCommand(dataDirectory) {
       '--app=config',
       '--quiet',
       'worker',
+      `--queues=${queue}`,
+      `--hostname=${queue}@%h`,
+      '--without-mingle',
+      ...extraArguments,
+    ],
+  };
+}
+
+/** Returns one Celery worker for each queue. The `jobs` worker also runs beat. */
+export function buildWorkerCommands(dataDirectory) {
+  return [
+    buildWorkerCommand('push', ['--concurrency=1']),
+    buildWorkerCommand('jobs', [
       '--concurrency=2',
       '--beat',
       `--schedule=${path.join(dataDirectory, 'beat-schedule')}`,
-      '--without-mingle',
-    ],
-  };
+    ]),
+  ];
 }
 
 export function buildPreviewCommand(port, extraArguments = []) {

@@ -12,6 +12,7 @@ export function createDevEnvironment() {
     REDIS_URL: 'redis://localhost:6379/0',
     EMAIL_URL: 'consolemail://',
     MEDIA_ROOT: path.join(DATA_DIRECTORY, 'media'),
+    LOG_LEVEL: 'WARNING',
     PYTHONUNBUFFERED: '1',
     ...process.env,
   };
@@ -29,6 +30,7 @@ export function createIsolatedEnvironment(name) {
     REDIS_KEY_PREFIX: name,
     EMAIL_URL: `filemail:///${path.join(DATA_DIRECTORY, name, 'mail')}`,
     MEDIA_ROOT: path.join(DATA_DIRECTORY, name, 'media'),
-    LOG_LEVEL: 'WARNING',
+    // A killed Celery worker does not delete its temporary files.
+    TMPDIR: path.join(DATA_DIRECTORY, name),
   };
 }

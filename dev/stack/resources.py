@@ -1,6 +1,7 @@
 """Creates or deletes the database and Redis keys that the environment variables name."""
 
 import os
+import shutil
 import sys
 
 import psycopg
@@ -39,14 +40,16 @@ def create_resources() -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(DATABASE_NAME)))
 
 
-def delete_resources() -> None:
+def delete_resources(*directories: str) -> None:
     client = connect_to_redis()
     for key in client.scan_iter(f"{os.environ['REDIS_KEY_PREFIX']}:*"):
         client.delete(key)
     with connect_to_postgresql() as connection:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
         connection.execute(statement.format(sql.Identifier(DATABASE_NAME)))
+    for directory in directories:
+        shutil.rmtree(directory)
 
 
 if __name__ == "__main__":
-    {"create": create_resources, "delete": delete_resources}[sys.argv[1]]()
+    {"create": create_resources, "delete": delete_resources}[sys.argv[1]](*sys.argv[2:])

@@ -5,6 +5,9 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from django_guid.integrations import CeleryIntegration
+
+from config.environment import read_fernet_key, read_required_variable
 
 # Makes Django's generic classes subscriptable at runtime, for type annotations.
 django_stubs_ext.monkeypatch()
@@ -12,9 +15,9 @@ django_stubs_ext.monkeypatch()
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env.str("SECRET_KEY")
-ERP_TOKEN_KEY = env.str("ERP_TOKEN_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+SECRET_KEY = read_required_variable("SECRET_KEY")
+ERP_TOKEN_KEY = read_fernet_key("ERP_TOKEN_KEY")
+ALLOWED_HOSTS = [host.strip() for host in read_required_variable("ALLOWED_HOSTS").split(",")]
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -54,7 +57,7 @@ SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
 DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=20)
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES = {"default": env.db_url_config(read_required_variable("DATABASE_URL"))}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
@@ -71,7 +74,7 @@ ERP_TIMEOUT_SECONDS = env.float("ERP_TIMEOUT_SECONDS", default=12)
 # The longest time in which an ERP can still commit a request that it has received.
 ERP_COMMIT_WINDOW_SECONDS = env.float("ERP_COMMIT_WINDOW_SECONDS", default=300)
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = read_required_variable("REDIS_URL")
 # Separates installations that share one Redis database.
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="tallybin")
 
@@ -99,13 +102,21 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
 }
 CELERY_TASK_IGNORE_RESULT = True
+# Each queue has its own worker, so a task that waits for an ERP or a mail server delays no push.
+CELERY_TASK_DEFAULT_QUEUE = "jobs"
+CELERY_TASK_ROUTES = {
+    "messaging.tasks.relay_message": {"queue": "push"},
+    "*.tasks.broadcast_*": {"queue": "push"},
+}
 CELERY_BEAT_SCHEDULE = {
-    task: {"task": task, "schedule": interval}
+    # A run expires when the next one is due, so a worker that was busy or down runs only one.
+    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
     for task, interval in {
         "accounts.tasks.purge_expired_sessions": timedelta(hours=1),
         "bookings.tasks.reconcile_unknown_outcomes": timedelta(seconds=30),
         "inventory.tasks.refresh_active_catalogs": timedelta(minutes=1),
         "messaging.tasks.purge_stale_registrations": timedelta(hours=1),
+        "stocktakes.tasks.purge_expired_presences": timedelta(hours=1),
     }.items()
 }
 
@@ -144,7 +155,10 @@ vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 EMAIL_TIMEOUT = 30
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="tallybin@localhost")
 
-DJANGO_GUID = {"GUID_HEADER_NAME": "X-Request-ID"}
+DJANGO_GUID = {
+    "GUID_HEADER_NAME": "X-Request-ID",
+    "INTEGRATIONS": [CeleryIntegration(use_django_logging=True)],
+}
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
