@@ -2,23 +2,28 @@
 
 from collections.abc import Mapping, Sequence
 
-from accounts.models import User
+from accounts.models import User, UserSession
 from bookings.models import Booking
 from bookings.values import Batch, Line, LineError
 from erp.connector import ErpConnector
 from inventory.access import get_permitted_warehouse
+from inventory.bins import refresh_stale_bins
 from inventory.items import get_items
 from inventory.models import Bin
 
 
-def get_permitted_bins(sender: User, lines: Sequence[Line]) -> dict[str, Bin]:
+def get_permitted_bins(session: UserSession, lines: Sequence[Line]) -> dict[str, Bin]:
     """Return the known bins and target bins of `lines` by ERP id, archived ones included.
 
-    Raises `ForbiddenError` if a line's `bin_id` is in a warehouse that `sender` lacks.
+    Raises `ForbiddenError` if a line's `bin_id` is in a warehouse that the sender lacks.
     """
+    sender = session.user
     source_ids = {line.bin_id for line in lines}
     target_ids = {line.target_bin_id for line in lines if line.target_bin_id}
     bins = sender.tenant.bins.filter(erp_id__in=source_ids | target_ids).select_related("warehouse")
+    if bins.count() < len(source_ids | target_ids):
+        # A device knows bins that the server lacks if the database was restored from a backup.
+        refresh_stale_bins(session, list(sender.warehouses.all()), accepts_old_list=False)
     for warehouse in {stock_bin.warehouse for stock_bin in bins if stock_bin.erp_id in source_ids}:
         get_permitted_warehouse(sender, warehouse.erp_id)
     return {stock_bin.erp_id: stock_bin for stock_bin in bins}

@@ -38,8 +38,13 @@ def resolve_bin(session: UserSession, bin_id: str) -> Bin:
         return get_permitted_bin(session.user, bin_id)
 
 
-def refresh_stale_bins(session: UserSession, warehouses: Sequence[Warehouse]) -> None:
-    """Import each bin list that is missing or old. An ERP outage raises only for a missing one."""
+def refresh_stale_bins(
+    session: UserSession, warehouses: Sequence[Warehouse], *, accepts_old_list: bool = True
+) -> None:
+    """Import each bin list that is missing or old.
+
+    With `accepts_old_list`, an ERP outage raises only for a missing one.
+    """
     times = {warehouse: get_catalog(warehouse).bins_as_of for warehouse in warehouses}
     cutoff = timezone.now() - MAX_BIN_LIST_AGE
     stale_warehouses = [warehouse for warehouse, time in times.items() if not time or time < cutoff]
@@ -50,7 +55,7 @@ def refresh_stale_bins(session: UserSession, warehouses: Sequence[Warehouse]) ->
             for warehouse in stale_warehouses:
                 import_bins(connector, warehouse)
     except UnavailableError:
-        if None in times.values():
+        if None in times.values() or not accepts_old_list:
             raise
 
 
