@@ -14,6 +14,8 @@ from bookings.reconciliation import reconcile_bookings
 from bookings.results import get_line_result, get_stored_result
 from bookings.values import Batch, Line, LineError, LineResult, MalformedLine
 from core.errors import NotFoundError
+from erp.connector import ErpConnector
+from erp.errors import PermissionDeniedError, SessionExpiredError
 
 
 def book_batch(session: UserSession, batch: Batch) -> list[LineResult]:
@@ -24,7 +26,7 @@ def book_batch(session: UserSession, batch: Batch) -> list[LineResult]:
     """
     sender = session.user
     lines = [line for line in batch.lines if isinstance(line, Line)]
-    bins = get_permitted_bins(sender, lines)
+    bins = get_permitted_bins(session, lines)
 
     id_errors: dict[Line, LineError] = {}
     if open_lines := _remove_final_lines(sender.tenant, lines):
@@ -33,7 +35,7 @@ def book_batch(session: UserSession, batch: Batch) -> list[LineResult]:
         with open_connector(session) as connector:
             reconcile_bookings(connector, unresolved.filter(item__erp_id__in=item_ids))
             drafts, id_errors = build_drafts(connector, sender, batch, open_lines, bins)
-            book_drafts(connector, drafts)
+            _book_drafts_or_request_resend(connector, drafts)
 
     stored = get_stored_bookings(sender.tenant, [line.local_id for line in lines])
     return [_get_result(line, stored, id_errors) for line in batch.lines]
@@ -50,6 +52,17 @@ def look_up_booking(session: UserSession, local_id: UUID) -> LineResult:
     if booking is None:
         raise NotFoundError("unknown_booking", f"No booking has the localId {local_id}.")
     return get_stored_result(booking)
+
+
+def _book_drafts_or_request_resend(connector: ErpConnector, drafts: Sequence[Booking]) -> None:
+    try:
+        book_drafts(connector, drafts)
+    except (PermissionDeniedError, SessionExpiredError) as error:
+        # A 401 or 403 tells the device that the request booked nothing. It would then let the
+        # user edit a booked line, or send it again with a new localId.
+        if get_stored_bookings(drafts[0].tenant, [draft.local_id for draft in drafts]):
+            raise OutcomePendingError from error
+        raise
 
 
 def _remove_final_lines(tenant: Tenant, lines: Sequence[Line]) -> list[Line]:

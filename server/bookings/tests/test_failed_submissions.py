@@ -61,3 +61,19 @@ def test_stock_that_keeps_changing_leaves_the_line_to_be_resent(
 
     assert get_error(post_lines(api_client, build_transfer())) == (503, "bin_busy")
     assert not Booking.objects.exists()
+
+
+@pytest.mark.parametrize("error_class", [SessionExpiredError, PermissionDeniedError])
+def test_refusal_after_a_booked_line_asks_for_a_resend(
+    api_client, erp, run_before_erp_call, error_class
+):
+    def pick_and_refuse_next_read():
+        erp.add_movement("B-07", "1001", -10)
+        run_before_erp_call("list_stock", Mock(side_effect=error_class))
+
+    run_before_erp_call("submit_bookings", pick_and_refuse_next_read)
+
+    response = post_lines(api_client, build_transfer(), build_transfer(itemId="item-1002"))
+
+    assert erp.get_quantity("B-07", "1002") == 35
+    assert get_error(response) == (503, "outcome_pending")
