@@ -1,12 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isLargeDifference } from '../../domain/quantity';
-import { selectItemsById } from '../../store/catalog/selectors';
-import { selectLineViews } from '../../store/counts/binSelectors';
+import {
+  selectLineViews,
+  selectRowItemsById,
+} from '../../store/counts/binSelectors';
 
 /** Returns what a bulk booking would book and skip. Each line is a `LineView` with its `item`. */
 export const selectReview = createSelector(
-  [selectLineViews, selectItemsById],
+  [selectLineViews, selectRowItemsById],
   (views, itemsById) => {
     const listLines = state =>
       views

@@ -4,8 +4,10 @@ import { useSelector } from 'react-redux';
 
 import { contentStyles } from '../../components/contentStyles';
 import { useLayout } from '../../hooks/useLayout';
-import { selectItemsById } from '../../store/catalog/selectors';
-import { selectFilteredItemIds } from '../../store/counts/binSelectors';
+import {
+  selectFilteredItemIds,
+  selectRowItemsById,
+} from '../../store/counts/binSelectors';
 import {
   selectActiveItemId,
   selectLastScan,
@@ -20,7 +22,7 @@ import { useScrollIntoView } from './useScrollIntoView';
 /** The bin's lines. Their offsets are calculated, so the list can jump to any of thousands. */
 export function LineList({ filter, emptyState }) {
   const { isHandheld, isTablet } = useLayout();
-  const itemsById = useSelector(selectItemsById);
+  const itemsById = useSelector(selectRowItemsById);
   const itemIds = useSelector(state => selectFilteredItemIds(state, filter));
   const activeIndex = itemIds.indexOf(useSelector(selectActiveItemId));
   const rowHeight = useLineRowHeight();

@@ -5,14 +5,14 @@ import {
   selectBinStock,
   selectCurrentBin,
   selectIsCatalogComplete,
-  selectItemsById,
   selectSortedBins,
 } from '../../store/catalog/selectors';
+import { selectRowItemsById } from '../../store/counts/binSelectors';
 import { selectActiveItemId } from '../../store/counts/selectors';
 import { selectCurrentBinId } from '../../store/warehouses/selectors';
 
 export const selectActiveItem = state =>
-  selectItemsById(state).get(selectActiveItemId(state)) ?? null;
+  selectRowItemsById(state).get(selectActiveItemId(state)) ?? null;
 
 export const selectIsStockKnown = state =>
   selectBinStock(state, selectCurrentBinId(state)) !== null;

@@ -6,6 +6,7 @@
  * @property {string} ownerKey
  * @property {string} binId
  * @property {string} itemId
+ * @property {object} item A copy of the catalog's item, for when the catalog no longer has it.
  * @property {number | null} countedQty
  * @property {string | null} countId A new id for each change of `countedQty`.
  * @property {string | null} stockAsOf The bin's `stockAsOf` when the count began.

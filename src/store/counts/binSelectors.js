@@ -14,12 +14,13 @@ const selectCurrentCounts = state => selectBinCounts(state);
 const selectCurrentQuantities = state =>
   selectSystemQuantities(state, selectCurrentBinId(state));
 
-function summarizePartition(lines, quantities, bookings) {
+function summarizePartition(lines, quantities, bookings, itemsById) {
   const summary = {
     stateCounts: { uncounted: 0, counted: 0, queued: 0, booked: 0, failed: 0 },
     countedItemIds: [],
     differingItemIds: [],
     depletedItemIds: [],
+    missingItems: [],
   };
   for (const line of lines) {
     const view = buildLineView(line.itemId, line, quantities, bookings);
@@ -33,6 +34,9 @@ function summarizePartition(lines, quantities, bookings) {
     if (line.addedAt === null && !quantities.has(line.itemId)) {
       summary.depletedItemIds.push(line.itemId);
     }
+    if (view.state !== 'uncounted' && !itemsById.has(line.itemId)) {
+      summary.missingItems.push(line.item);
+    }
   }
   return summary;
 }
@@ -40,8 +44,11 @@ function summarizePartition(lines, quantities, bookings) {
 const selectPartitionSummarizer = createSelector(
   selectCurrentQuantities,
   selectLatestBookingsByCountId,
-  (quantities, bookings) =>
-    weakMapMemoize(lines => summarizePartition(lines, quantities, bookings)),
+  selectItemsById,
+  (quantities, bookings, itemsById) =>
+    weakMapMemoize(lines =>
+      summarizePartition(lines, quantities, bookings, itemsById),
+    ),
 );
 
 const selectPartitionSummaries = createSelector(
@@ -70,8 +77,24 @@ const selectDepletedItemIds = createSelector(
   STABLE_LIST_OPTIONS,
 );
 
+const selectMissingItems = createSelector(
+  selectPartitionSummaries,
+  summaries => summaries.flatMap(summary => summary.missingItems),
+  STABLE_LIST_OPTIONS,
+);
+
+/** Like `selectItemsById`, plus the items that have a count here but have left the catalog. */
+export const selectRowItemsById = createSelector(
+  selectItemsById,
+  selectMissingItems,
+  (itemsById, missingItems) =>
+    missingItems.length === 0
+      ? itemsById
+      : new Map([...itemsById, ...missingItems.map(item => [item.id, item])]),
+);
+
 const selectExpectedItemIds = createSelector(
-  [selectCurrentQuantities, selectDepletedItemIds, selectItemsById],
+  [selectCurrentQuantities, selectDepletedItemIds, selectRowItemsById],
   (quantities, depletedItemIds, itemsById) =>
     sortNaturally(
       [...quantities.keys(), ...depletedItemIds],
@@ -84,7 +107,7 @@ export const selectRowItemIds = createSelector(
   [
     selectExpectedItemIds,
     state => selectCurrentCounts(state).addedItemIds,
-    selectItemsById,
+    selectRowItemsById,
   ],
   (expectedItemIds, addedItemIds, itemsById) => {
     const addedIdSet = new Set(addedItemIds);

@@ -14,8 +14,9 @@ import { clearChanges, setBulkBooking } from './slice';
 import { selectSystemQty } from './stockSelectors';
 import { selectBinCode, selectTransferTarget } from './transferSelectors';
 
-function buildBaseDraft(state, { binId, itemId }) {
-  const { number, description, unit } = selectItemsById(state).get(itemId);
+function buildBaseDraft(state, { binId, itemId, item }) {
+  const { number, description, unit } =
+    selectItemsById(state).get(itemId) ?? item;
   return {
     warehouseId: selectCurrentWarehouseId(state),
     binId,

@@ -32,6 +32,7 @@ function selectLineOrNewLine(state, itemId) {
       ownerKey: selectOwnerKey(state),
       binId: selectCurrentBinId(state),
       itemId,
+      item: selectItemsById(state).get(itemId),
       addedAt: selectLineView(state, itemId).isRemovable ? Date.now() : null,
       ...UNCOUNTED_FIELDS,
     }
