@@ -7,7 +7,7 @@ import { Text } from '../Text';
 
 export const BLANK_QUANTITY = '–';
 
-const FULL_SIZE_LENGTH = 6;
+const FULL_SIZE_LENGTH = 5.5;
 const HANDHELD_FULL_SIZE_LENGTH = 4.5;
 
 /** The largest text on a screen. A long `text` gets a smaller font and keeps its line height. */

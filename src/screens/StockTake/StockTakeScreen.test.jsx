@@ -94,6 +94,15 @@ describe('counting', () => {
     ).toHaveTextContent(/72 pcs/);
   });
 
+  test('"Move here from" moves the found pieces without doubling them', async () => {
+    await scanCode(TAPE_BARCODE);
+    await scanCode(TAPE_BARCODE);
+
+    await pressButtons(['Move here from B-08', 'Move 2 pcs']);
+
+    expect(device.server.stock[BIN_B07.id][TAPE.id]).toBe(2);
+  });
+
   test("a label that stays in the camera's view counts once", async () => {
     await pressButton('Scan');
 
@@ -128,12 +137,14 @@ describe('"Book line"', () => {
     ).toBeVisible();
   });
 
-  test('is replaced by "Correct" once the line is queued', async () => {
+  test('gives way to "Correct", which opens the correction', async () => {
     await device.setIsOnline(false);
 
     await bookGloves(36);
 
-    expect(screen.getByRole('button', { name: 'Correct' })).toBeVisible();
+    await pressButton('Correct');
+
+    expect(screen.getByText('Correct count')).toBeVisible();
   });
 
   test('does not book a large difference that is not confirmed', async () => {
@@ -168,5 +179,14 @@ describe('"Book line"', () => {
 
     expect(queryLine(GLOVES, '36 pcs, Failed')).toBeVisible();
     expect(screen.getByText(BIN_LOCKED_ERROR.message)).toBeVisible();
+  });
+
+  test('gives way to "Resolve" after a rejection, which opens the Outbox', async () => {
+    device.server.bookingErrors[GLOVES.id] = BIN_LOCKED_ERROR;
+    await bookGloves(36);
+
+    await pressButton('Resolve');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeVisible();
   });
 });

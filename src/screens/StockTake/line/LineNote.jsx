@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../../../components/Banner';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { BookingError } from '../../../components/bookings/BookingError';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { selectIsStockKnown } from '../selectors';
 import { MoreButton } from './LineButtons';
@@ -11,7 +11,6 @@ import { UnexpectedItemNote } from './UnexpectedItemNote';
 /** Explains a line that failed, cannot be counted or is not expected in this bin. */
 export function LineNote({ item, line }) {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
   const openScreen = useOpenScreen();
   const isStockKnown = useSelector(selectIsStockKnown);
 
@@ -21,7 +20,7 @@ export function LineNote({ item, line }) {
         isInline
         tone="error"
         icon="alert-circle"
-        text={formatError(line.booking.error)}
+        text={<BookingError booking={line.booking} />}
         onPress={() => openScreen('Outbox')}
       />
     );
