@@ -11,7 +11,7 @@ from redis import RedisError
 from inventory.models import Bin, Item
 from messaging.broadcast import broadcast_session_end
 from messaging.change_buffer import add_change
-from messaging.tasks import broadcast_bin_changes
+from stocktakes.tasks import broadcast_bin_changes
 
 # An event costs one send per socket, so a warehouse gets at most one per interval.
 MERGE_INTERVAL_SECONDS = 1
@@ -33,8 +33,21 @@ def announce_stock_change(stock_bin: Bin, items: Iterable[Item]) -> None:
     _publish_after_commit(buffer_change)
 
 
+def announce_status_change(stock_bin: Bin) -> None:
+    """Include only the status of `stock_bin` in the warehouse's next `binsChanged` event."""
+    announce_stock_change(stock_bin, [])
+
+
+def announce_presence_change(session_id: UUID) -> None:
+    """Announce the status of the bin that the session has open, if there is one."""
+    for stock_bin in Bin.objects.filter(presences__session_id=session_id):
+        announce_status_change(stock_bin)
+
+
 def close_session_sockets(session_id: UUID) -> None:
+    """Disconnect a deleted session, and show the other devices that it has left its bin."""
     _publish_after_commit(lambda: broadcast_session_end(session_id))
+    announce_presence_change(session_id)
 
 
 def _publish_after_commit(publish_update: Callable[[], None]) -> None:

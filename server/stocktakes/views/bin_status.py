@@ -1,0 +1,71 @@
+"""The endpoints that every user of a warehouse may call."""
+
+from http import HTTPStatus
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.authentication import AuthenticatedRequest
+from core.serializers import describe_errors
+from inventory.access import get_permitted_bin, get_permitted_warehouse
+from inventory.views import LargeResponseView, parse_query
+from stocktakes.bin_statuses import get_warehouse_statuses
+from stocktakes.serializers import (
+    BinStatusesSerializer,
+    BinStatusQuerySerializer,
+    EmptyBinConfirmationSerializer,
+    PresenceSerializer,
+)
+from stocktakes.services import confirm_empty_bin, delete_presence, save_presence
+
+
+class BinStatusListView(LargeResponseView):
+    @extend_schema(
+        operation_id="getBinStatuses",
+        parameters=[BinStatusQuerySerializer],
+        responses={200: BinStatusesSerializer, **describe_errors(401, 403, 404)},
+    )
+    def get(self, request: AuthenticatedRequest, warehouse_id: str) -> Response:
+        """Return which bins are counted, being counted or flagged for a recount."""
+        query = parse_query(request, BinStatusQuerySerializer)
+        warehouse = get_permitted_warehouse(request.user, warehouse_id)
+        return Response(get_warehouse_statuses(warehouse.id, query["since"]))
+
+
+class EmptyBinConfirmationView(APIView):
+    @extend_schema(
+        operation_id="confirmEmptyBin",
+        request=EmptyBinConfirmationSerializer,
+        responses={204: None, **describe_errors(401, 403, 404)},
+    )
+    def post(self, request: AuthenticatedRequest, bin_id: str) -> Response:
+        """Confirm that a bin without stock is empty. Nothing is booked in the ERP."""
+        serializer = EmptyBinConfirmationSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        stock_bin = get_permitted_bin(request.user, bin_id)
+        confirm_empty_bin(request.user, stock_bin, serializer.validated_data["as_of"])
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class PresenceView(APIView):
+    @extend_schema(
+        operation_id="savePresence",
+        request=PresenceSerializer,
+        responses={204: None, **describe_errors(401, 403, 404)},
+    )
+    def put(self, request: AuthenticatedRequest) -> Response:
+        """Show this session's user as counting a bin, for the next 150 seconds."""
+        serializer = PresenceSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        stock_bin = get_permitted_bin(request.user, serializer.validated_data["bin_id"])
+        save_presence(request.auth, stock_bin)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    @extend_schema(
+        operation_id="deletePresence", responses={204: None, **describe_errors(401, 403)}
+    )
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        """Stop showing this session's user as counting."""
+        delete_presence(request.auth)
+        return Response(status=HTTPStatus.NO_CONTENT)
