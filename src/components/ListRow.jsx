@@ -48,9 +48,11 @@ export function ListRow({
     >
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyBold" color={titleColor} {...truncation}>
-          {title}
-        </Text>
+        {title !== undefined && (
+          <Text variant="bodyBold" color={titleColor} {...truncation}>
+            {title}
+          </Text>
+        )}
         {Boolean(subtitle) && (
           <Text variant="secondary" color="textSecondary" {...truncation}>
             {subtitle}

@@ -8,20 +8,20 @@ import {
   selectBinsById,
   selectMatchingBins,
 } from '../../store/catalog/selectors';
-import { selectUnbookedCountsByBinId } from '../../store/counts/selectors';
 import { spacing } from '../../theme';
 import { contentStyles } from '../contentStyles';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
 import { BinRows } from './BinRows';
+import { GroupedBinRows } from './GroupedBinRows';
 import { NoBins } from './NoBins';
-import { UnbookedBins } from './UnbookedBins';
 
 /**
  * The searchable bins of the open warehouse. `onSelect` receives a bin id.
- * Without `selectedBinId`, the bins with unbooked counts come first.
+ * Without `selectedBinId`, flagged bins and those with unbooked counts come first.
+ * `children` replace the list while nothing is searched for.
  */
-export function BinList({ selectedBinId = null, onSelect }) {
+export function BinList({ selectedBinId = null, onSelect, children }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const searchText = useDeferredValue(query).trim();
@@ -46,6 +46,9 @@ export function BinList({ selectedBinId = null, onSelect }) {
       // A new key starts each query's results at the top.
       return <BinRows key={searchText} bins={bins} onSelect={onSelect} />;
     }
+    if (children) {
+      return children;
+    }
     return selectedBinId === null ? (
       <GroupedBinRows bins={bins} onSelect={onSelect} />
     ) : (
@@ -63,23 +66,6 @@ export function BinList({ selectedBinId = null, onSelect }) {
       </View>
       {renderBins()}
     </View>
-  );
-}
-
-function GroupedBinRows({ bins, onSelect }) {
-  const unbookedCounts = useSelector(selectUnbookedCountsByBinId);
-  const unbookedBins = bins.filter(({ id }) => unbookedCounts.has(id));
-  const otherBins = bins.filter(({ id }) => !unbookedCounts.has(id));
-
-  if (unbookedBins.length === 0 || otherBins.length === 0) {
-    return <BinRows bins={bins} onSelect={onSelect} />;
-  }
-  return (
-    <BinRows
-      bins={otherBins}
-      header={<UnbookedBins bins={unbookedBins} onSelect={onSelect} />}
-      onSelect={onSelect}
-    />
   );
 }
 

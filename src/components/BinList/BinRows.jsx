@@ -6,7 +6,7 @@ import { getRowPosition } from '../ListRow';
 import { BinRow, useBinRowHeight } from './BinRow';
 
 /** A virtualized list of `bins` below `header`. It scrolls to the selected bin. */
-export function BinRows({ bins, header, selectedBinId, onSelect }) {
+export function BinRows({ bins, header, selectedBinId, ...rowProps }) {
   const list = useRef(null);
   const rowHeight = useBinRowHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -47,7 +47,7 @@ export function BinRows({ bins, header, selectedBinId, onSelect }) {
         <BinRow
           bin={bin}
           isSelected={index === selectedIndex}
-          onSelect={onSelect}
+          {...rowProps}
           {...getRowPosition(index, bins.length)}
         />
       )}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { BinList } from '../../components/BinList/BinList';
 import { Button } from '../../components/Button';
 import { CatalogProgress } from '../../components/CatalogProgress';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,7 @@ import { useCameraStatus } from '../../scanner/useCameraStatus';
 import { useScanner } from '../../scanner/useScanner';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
 import { selectCurrentWarehouse } from '../../store/warehouses/selectors';
+import { BinTabs } from './BinTabs';
 import { useBinScan } from './useBinScan';
 
 export function BinPickerScreen() {
@@ -35,7 +35,7 @@ export function BinPickerScreen() {
       {isCameraEnabled && isCameraOpen && (
         <CameraPanel hint={t('binPicker.scanHint')} />
       )}
-      <BinList onSelect={openBin} />
+      <BinTabs onSelect={openBin} />
       <CatalogProgress />
     </Screen>
   );

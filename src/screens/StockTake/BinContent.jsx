@@ -8,6 +8,7 @@ import { selectRowItemIds } from '../../store/counts/binSelectors';
 import { selectCurrentBinId } from '../../store/warehouses/selectors';
 import { BinFinishedCard } from './BinFinishedCard';
 import { BinNotice } from './BinNotice';
+import { CrewNotices } from './CrewNotices';
 import { LineFilters } from './LineFilters';
 import { LineList } from './LineList';
 import { NoLines, NoMatchingLines } from './NoLines';
@@ -39,6 +40,7 @@ export function BinContent({ isCameraOpen }) {
         }
       />
       <BinFinishedCard />
+      <CrewNotices binId={binId} />
       {hasLines && <BinNotice />}
       <CatalogProgress />
       <ScanAnnouncer />

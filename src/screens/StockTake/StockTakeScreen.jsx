@@ -13,6 +13,7 @@ import { OpenSheetContext } from './sheets/useOpenSheet';
 import { usePromptSheet } from './sheets/usePromptSheet';
 import { TabletPanes } from './tablet/TabletPanes';
 import { useCountScanner } from './useCountScanner';
+import { usePresence } from './usePresence';
 
 export function StockTakeScreen() {
   const { isTablet } = useLayout();
@@ -25,6 +26,7 @@ export function StockTakeScreen() {
     promptSheet ??
     (lineSheet && { ...lineSheet, onClose: () => setLineSheet(null) });
   useCountScanner();
+  usePresence();
 
   useEffect(() => setLineSheet(null), [binId]);
 

@@ -1,1 +1,29 @@
-export function* watchCountProgress() {}
+import { call, fork, put } from 'redux-saga/effects';
+
+import { selectCatalogKey } from '../catalog/selectors';
+import { selectIsForeground } from '../device/selectors';
+import { selectCanCallServer } from '../session/selectors';
+import { selectCurrentWarehouseId } from '../warehouses/selectors';
+import { watchSelector } from '../watchSelector';
+import { watchCommands } from './commandSagas';
+import { syncProgress } from './loadSagas';
+import { selectIsProgressOpen } from './selectors';
+import { clearProgress } from './slice';
+
+function selectWatchedWarehouseId(state) {
+  const isWatched =
+    selectIsProgressOpen(state) &&
+    selectIsForeground(state) &&
+    selectCanCallServer(state);
+  return isWatched ? selectCurrentWarehouseId(state) : null;
+}
+
+function* watchWarehouseProgress() {
+  yield put(clearProgress());
+  yield fork(watchCommands);
+  yield fork(watchSelector, selectWatchedWarehouseId, syncProgress);
+}
+
+export function* watchCountProgress() {
+  yield call(watchSelector, selectCatalogKey, watchWarehouseProgress);
+}
