@@ -26,7 +26,7 @@ export const selectDaySections = createSelector(
     );
     const sectionsByDay = new Map();
     for (const entry of entries) {
-      const key = new Date(entry.count.createdAt).toDateString();
+      const key = String(new Date(entry.count.createdAt).setHours(0, 0, 0, 0));
       if (!sectionsByDay.has(key)) {
         sectionsByDay.set(key, { key, data: [] });
       }
