@@ -70,16 +70,18 @@ export class IsolatedStack {
 
   /** Builds the browser preview and serves it at `previewUrl`. */
   async startPreview() {
-    const outputOption = `--outDir=${path.join(this.directory, 'preview')}`;
+    // Vite allows one build and one preview per project, but stacks share no directory or port.
+    const options = [
+      `--outDir=${path.join(this.directory, 'preview')}`,
+      '--bypass-lock',
+    ];
     await promisify(execFile)(
       'node_modules/.bin/vite',
-      ['build', '--config=dev/preview/vite.config.mjs', outputOption],
+      ['build', '--config=dev/preview/vite.config.mjs', ...options],
       { env: this.environment },
     );
     const port = await findFreePort();
-    await this.startProcess(
-      buildPreviewCommand(port, ['preview', outputOption]),
-    );
+    await this.startProcess(buildPreviewCommand(port, ['preview', ...options]));
     this.previewUrl = `https://localhost:${port}`;
   }
 
