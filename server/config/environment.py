@@ -18,7 +18,5 @@ def read_fernet_key(name: str) -> str:
     try:
         Fernet(key)
     except ValueError as error:
-        raise ImproperlyConfigured(
-            f"{name} must be 32 bytes in Base64. Generate one with: openssl rand -base64 32"
-        ) from error
+        raise ImproperlyConfigured(f"{name} must be 32 bytes in URL-safe Base64.") from error
     return key

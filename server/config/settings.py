@@ -88,7 +88,8 @@ CHANNEL_LAYERS = {
                     "address": REDIS_URL,
                     # Must exceed the layer's blocking read of 5 s, or idle sockets close.
                     "socket_timeout": 15,
-                    "socket_connect_timeout": 1,
+                    # Includes the event loop's backlog when hundreds of sockets open or close.
+                    "socket_connect_timeout": 5,
                     "max_connections": 2000,
                 }
             ],

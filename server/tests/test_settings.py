@@ -56,4 +56,4 @@ def test_empty_variable_stops_the_start(name):
 def test_malformed_erp_token_key_stops_the_start(key):
     environment = REQUIRED_VARIABLES | {"ERP_TOKEN_KEY": key}
 
-    assert "ERP_TOKEN_KEY must be 32 bytes in Base64." in get_startup_error(environment)
+    assert "ERP_TOKEN_KEY must be 32 bytes in URL-safe Base64." in get_startup_error(environment)
