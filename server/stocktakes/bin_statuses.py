@@ -11,20 +11,20 @@ from stocktakes.current_count import CurrentCount, get_current_count
 from stocktakes.models import BinPresence, BinSummary
 from stocktakes.summaries import refresh_summaries
 
-# Between the machines that run the server.
-MAX_CLOCK_SKEW = timedelta(seconds=5)
+# Covers a change that was dated before `since` but committed after it, and clock skew.
+SINCE_MARGIN = timedelta(seconds=5)
 
 
 def get_warehouse_statuses(warehouse_id: int, since: datetime | None) -> Row:
     """Return all recounts and presences, and the summaries that changed after `since`."""
     as_of = timezone.now()
     count = get_current_count(warehouse_id)
-    if since is None or since < count.started_at:
+    if since is None or since < count.started_at + SINCE_MARGIN:
         is_incremental = False
         summaries = _list_summaries(count, Q(last_counted_at__isnull=False))
     else:
         is_incremental = True
-        summaries = _list_summaries(count, Q(changed_at__gte=since - MAX_CLOCK_SKEW))
+        summaries = _list_summaries(count, Q(changed_at__gte=since - SINCE_MARGIN))
     return {
         "asOf": as_of,
         "countStartedAt": count.started_at,

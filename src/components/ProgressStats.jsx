@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { useLayout } from '../hooks/useLayout';
 import { StatTiles } from './StatTiles';
 
 const MIN_GOOD_MATCH_PERCENT = 90;
@@ -9,6 +10,7 @@ const MIN_GOOD_MATCH_PERCENT = 90;
 export function ProgressStats({ totals }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isHandheld } = useLayout();
   const { binCount, countedBinCount, countedLineCount, differenceCount } =
     totals;
 
@@ -28,10 +30,17 @@ export function ProgressStats({ totals }) {
 
   const stats = [
     {
-      label: t('countProgress.binsCounted'),
+      label: isHandheld
+        ? t('countProgress.binsCountedShort')
+        : t('countProgress.binsCounted'),
       value: `${formatNumber(countedBinCount)}/${formatNumber(binCount)}`,
     },
-    { label: t('countProgress.linesMatching'), ...describeMatches() },
+    {
+      label: isHandheld
+        ? t('countProgress.linesMatchingShort')
+        : t('countProgress.linesMatching'),
+      ...describeMatches(),
+    },
     {
       label: t('countProgress.differences'),
       value: formatNumber(differenceCount),

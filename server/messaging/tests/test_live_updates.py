@@ -75,7 +75,7 @@ def test_rolled_back_change_is_not_announced(stock_bin, items):
 def test_broadcast_has_a_fixed_query_count(stock_bin, items, django_assert_num_queries):
     announce_stock_change(stock_bin, items)
 
-    with django_assert_num_queries(18):
+    with django_assert_num_queries(17):
         broadcast_bin_changes(stock_bin.warehouse_id)
 
 

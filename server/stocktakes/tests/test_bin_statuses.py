@@ -95,6 +95,14 @@ def test_new_count_replaces_the_statuses(lead_client):
     assert (statuses["isIncremental"], statuses["summaries"]) == (False, [])
 
 
+def test_response_that_overlapped_the_start_of_a_count_is_replaced(lead_client):
+    start_count(lead_client)
+
+    statuses = get_json(lead_client, "bin-statuses", since=timezone.now().isoformat())
+
+    assert not statuses["isIncremental"]
+
+
 def test_since_returns_only_changed_summaries(api_client):
     count_bin(api_client, "B-07")
     since = get_json(api_client, "bin-statuses")["asOf"]

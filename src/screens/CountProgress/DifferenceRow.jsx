@@ -7,6 +7,7 @@ import { Difference } from '../../components/Difference';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { RecountButton } from './RecountButton';
 
@@ -16,8 +17,12 @@ export const DifferenceRow = memo(function DifferenceRow({
 }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity, formatDateTime } = useFormatters();
+  const { isHandheld } = useLayout();
   const { binCode, description, unit, difference, counts } = line;
   const latestCount = counts[counts.length - 1];
+  const recountButton = !line.isRecountRequested && (
+    <RecountButton line={line} countId={latestCount.id} />
+  );
 
   function describeCount({ countedBy, countedQty, bookedAt }, index) {
     const values = {
@@ -37,11 +42,7 @@ export const DifferenceRow = memo(function DifferenceRow({
     <ListRow
       role="listitem"
       title={description}
-      trailing={
-        !line.isRecountRequested && (
-          <RecountButton line={line} countId={latestCount.id} />
-        )
-      }
+      trailing={!isHandheld && recountButton}
       {...rowPosition}
     >
       <View style={styles.row}>
@@ -56,6 +57,7 @@ export const DifferenceRow = memo(function DifferenceRow({
           {describeCount(count, index)}
         </Text>
       ))}
+      {isHandheld && <View style={styles.row}>{recountButton}</View>}
       {line.isRecountRequested && (
         <View style={[styles.row, styles.badgeRow]}>
           <Badge

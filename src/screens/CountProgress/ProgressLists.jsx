@@ -16,13 +16,14 @@ export function ProgressLists({ progress, onStartCount }) {
     isCollapsible: !isTablet,
   });
   const differences = useDifferenceSection();
+  const stats = <ProgressStats totals={progress} />;
   const columns = isTablet
     ? [[aisles], [differences]]
     : [[aisles, differences]];
 
   return (
     <>
-      <ProgressStats totals={progress} />
+      {isTablet && stats}
       <View style={styles.columns}>
         {columns.map(sections => (
           <SectionList
@@ -30,6 +31,9 @@ export function ProgressLists({ progress, onStartCount }) {
             sections={sections}
             stickySectionHeadersEnabled={false}
             keyboardShouldPersistTaps="always"
+            ListHeaderComponent={
+              isTablet ? null : <View style={styles.fullWidth}>{stats}</View>
+            }
             renderSectionHeader={({ section }) => section.header}
             renderSectionFooter={({ section }) => section.footer}
             style={styles.column}
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 2 * sizes.formWidth,
   },
+  fullWidth: { marginHorizontal: -spacing.md },
   column: { flex: 1 },
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

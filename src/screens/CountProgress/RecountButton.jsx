@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
@@ -38,9 +37,6 @@ export function RecountButton({ line, countId }) {
       aria-label={t('countProgress.recountLabel', { bin, number })}
       isBusy={isBusy}
       onPress={handlePress}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({ button: { maxWidth: '50%' } });

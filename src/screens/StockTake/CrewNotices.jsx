@@ -7,7 +7,7 @@ import {
   selectRecounts,
 } from '../../store/binStatus/selectors';
 import { selectItemsById } from '../../store/catalog/selectors';
-import { addLine } from '../../store/counts/actions';
+import { addLine, resetFinishedLines } from '../../store/counts/actions';
 
 const MAX_DESCRIPTION_LENGTH = 40;
 
@@ -60,6 +60,14 @@ function RecountNotice({ binId }) {
   }
   const [{ id, number, description }] = items;
   const values = { number, description: truncateDescription(description) };
+
+  function startRecount() {
+    // If the request arrived while the bin was open, a scan would add to the booked count.
+    dispatch(resetFinishedLines());
+    // An item that was counted as 0 has no line any more.
+    dispatch(addLine(id));
+  }
+
   return (
     <Banner
       tone="warning"
@@ -69,8 +77,7 @@ function RecountNotice({ binId }) {
           ? t('binPicker.recountItem', values)
           : t('binPicker.recountItems', { ...values, count: items.length })
       }
-      // An item that was counted as 0 has no line any more.
-      onPress={() => dispatch(addLine(id))}
+      onPress={startRecount}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
@@ -34,6 +35,7 @@ export function EmptyBin() {
           icon="check"
           label={t('binPicker.confirmEmpty')}
           onPress={() => dispatch(confirmEmptyBin(binId))}
+          style={styles.button}
         />
       )}
       <Button
@@ -41,6 +43,7 @@ export function EmptyBin() {
         icon="magnify"
         label={t('stockTake.findItem')}
         onPress={() => openScreen('ItemSearch')}
+        style={styles.button}
       />
       <NextBinButton variant="text" />
     </EmptyState>
@@ -69,3 +72,5 @@ function ConfirmedEmptyBin({ binId }) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 240 } });

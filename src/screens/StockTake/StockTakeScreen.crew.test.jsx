@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { BIN_B07, EMPTY_BIN, TAPE } from '../../../dev/testing/fixtures';
+import { bookItem } from '../../../dev/testing/counting';
+import { BIN_B07, BOLT, EMPTY_BIN, TAPE } from '../../../dev/testing/fixtures';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import {
   buildPresence,
@@ -31,6 +32,20 @@ test('the recount notice adds the line of an item without stock', async () => {
   await pressButton(/Recount 1027 · Packing tape/);
 
   expect(queryLine(TAPE)).toBeOnTheScreen();
+});
+
+test('a recount requested in the open bin starts from no count', async () => {
+  const device = await startDevice();
+  await bookItem(device, BOLT, 110);
+  await renderApp(device);
+  await pressButton('Continue');
+  act(() =>
+    publishBinStatus(device.server, BIN_B07, { recounts: [buildRecount()] }),
+  );
+
+  await pressButton(/Recount 1001/);
+
+  expect(queryLine(BOLT)).toHaveAccessibleName(/Uncounted/);
 });
 
 test('the Bin picker ends the presence', async () => {
