@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
 import { BinOptionRow } from './BinOptionRow';
 import { useBinCode } from './useBinCode';
 
@@ -27,7 +25,6 @@ export function TransferBins({ item, form, source, target, onChooseBin }) {
         trailing={<QuantityChange side={source} />}
         onPress={() => onChooseBin('binId')}
       />
-      <PrecedingCountNotice side={source} unit={item.unit} />
       <SectionTitle>{t('moveStock.to')}</SectionTitle>
       {target === null ? (
         <ListRow
@@ -50,7 +47,6 @@ export function TransferBins({ item, form, source, target, onChooseBin }) {
             onPress={chooseTarget}
           />
           {canBeCountedInTarget && <CountedInTargetRow form={form} />}
-          <PrecedingCountNotice side={target} unit={item.unit} />
         </>
       )}
     </>
@@ -74,28 +70,6 @@ function QuantityChange({ side }) {
         {newQty}
       </Text>
     </Text>
-  );
-}
-
-function PrecedingCountNotice({ side: { binId, precedingCountQty }, unit }) {
-  const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const bin = useBinCode(binId);
-
-  return (
-    precedingCountQty !== null && (
-      <View style={styles.notice}>
-        <Banner
-          isInline
-          tone="info"
-          icon="pencil"
-          text={t('moveStock.countBookedFirst', {
-            bin,
-            quantity: formatQuantity(precedingCountQty, unit),
-          })}
-        />
-      </View>
-    )
   );
 }
 
@@ -128,5 +102,4 @@ function CountedInTargetRow({ form }) {
 
 const styles = StyleSheet.create({
   change: { maxWidth: '36%', textAlign: 'right' },
-  notice: { paddingTop: spacing.sm },
 });

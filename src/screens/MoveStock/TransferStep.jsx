@@ -11,6 +11,7 @@ import { KeypadSheet } from '../../components/quantity/KeypadSheet';
 import { Screen } from '../../components/Screen';
 import { isLargeDifference } from '../../domain/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { transferStock } from '../../store/counts/actions';
 import {
@@ -23,17 +24,11 @@ import { BinSheet } from './BinSheet';
 import { CameraButton } from './CameraButton';
 import { LargeCountsSheet } from './LargeCountsSheet';
 import { OtherLocations } from './OtherLocations';
+import { PrecedingCountNotice } from './PrecedingCountNotice';
 import { QuantityCard } from './QuantityCard';
 import { TransferBins } from './TransferBins';
 import { useBinCode } from './useBinCode';
 import { useTransferError } from './useTransferError';
-
-function hasLargeCount({ systemQty, precedingCountQty }) {
-  return (
-    precedingCountQty !== null &&
-    isLargeDifference(systemQty, precedingCountQty)
-  );
-}
 
 /** Asks for the quantity and the bins of `item`, and calls `onDone` once the transfer is stored. */
 export function TransferStep({
@@ -46,6 +41,7 @@ export function TransferStep({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatQuantity } = useFormatters();
+  const { isHandheld } = useLayout();
   const isCameraEnabled = useSelector(selectIsCameraEnabled);
   // 'keypad', 'largeCounts', 'binId', 'targetBinId' or null.
   const [sheetType, setSheetType] = useState(null);
@@ -58,11 +54,15 @@ export function TransferStep({
     state => values.targetBinId && selectTransferTarget(state, values),
     shallowEqual,
   );
+  const sourceBinCode = useBinCode(values.binId);
   const targetBinCode = useBinCode(values.targetBinId);
   const error = useTransferError(item, source);
-  const largeCountSides = [source, target]
-    .filter(Boolean)
-    .filter(hasLargeCount);
+  const countedSides = [source, target].filter(
+    side => side !== null && side.precedingCountQty !== null,
+  );
+  const largeCountSides = countedSides.filter(side =>
+    isLargeDifference(side.systemQty, side.precedingCountQty),
+  );
   const closeSheet = () => setSheetType(null);
   const { submitBooking, isSaving } = useBookingSubmission(
     transferStock,
@@ -125,7 +125,12 @@ export function TransferStep({
 
   return (
     <Screen
-      title={t('moveStock.title')}
+      // On a handheld, the target's row is outside the viewport.
+      title={
+        isHandheld && target !== null
+          ? `${sourceBinCode} → ${targetBinCode}`
+          : t('moveStock.title')
+      }
       sheet={renderSheet()}
       footer={
         <ButtonRow>
@@ -147,6 +152,9 @@ export function TransferStep({
         </ButtonRow>
       }
     >
+      {countedSides.map(side => (
+        <PrecedingCountNotice key={side.binId} side={side} unit={item.unit} />
+      ))}
       {isCameraEnabled && isCameraOpen && (
         <CameraPanel hint={t('moveStock.targetHint')} />
       )}

@@ -145,6 +145,19 @@ test('a superseded booking offers a recount', async () => {
   expect(listCardActions()).toEqual(['Discard', 'Recount']);
 });
 
+test('a postponed sign-in can be resumed from the outbox', async () => {
+  server.setError('POST /bookings', 401, 'session_expired');
+  await bookItem(device, BOLT, 118);
+  await device.dispatch(openBin({ binId: BIN_B08.id }));
+  await renderApp(device);
+  await pressButton('Keep counting, sign in later');
+  await openMenuEntry(/^Outbox/);
+
+  await pressButton('Sign in to send');
+
+  expect(screen.getByText('Session expired')).toBeOnTheScreen();
+});
+
 describe('a count whose stock has moved', () => {
   beforeEach(() => bookWithRejection(BOLT, buildStockMovedError()));
 
