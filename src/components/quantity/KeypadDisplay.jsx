@@ -34,12 +34,14 @@ export function KeypadDisplay({ item, details, referenceQty = null, entry }) {
             {details}
           </Text>
         </View>
-        {quantity !== null && referenceQty !== null && (
-          <Difference
-            variant="screenTitle"
-            value={calculateDifference(referenceQty, quantity)}
-          />
-        )}
+        <View style={styles.difference}>
+          {quantity !== null && referenceQty !== null && (
+            <Difference
+              variant="screenTitle"
+              value={calculateDifference(referenceQty, quantity)}
+            />
+          )}
+        </View>
       </View>
       <View
         accessible
@@ -84,6 +86,8 @@ const useStyles = createStyleHook(colors => ({
     paddingBottom: spacing.md,
   },
   fill: { flex: 1 },
+  // The reserved width keeps the description from wrapping differently with each key.
+  difference: { minWidth: 64, alignItems: 'flex-end' },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -35,7 +35,7 @@ export function TableRow({
       ? NARROW_COLUMN
       : WIDE_COLUMN;
   const cellSize = isStacked
-    ? styles.fill
+    ? styles.stackedCell
     : { minWidth: column.width * fontScale };
 
   return (
@@ -50,7 +50,7 @@ export function TableRow({
       {...viewProps}
     >
       <View style={!isStacked && styles.fill}>{children}</View>
-      <View style={styles.horizontal}>
+      <View style={styles.cells}>
         {cells.map((cell, index) => (
           <View key={index} style={[styles.cell, cellSize]}>
             {cell}
@@ -81,6 +81,8 @@ const useStyles = createStyleHook(colors => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  cell: { alignItems: 'flex-end' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  cell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
+  stackedCell: { minWidth: '33%' },
   fill: { flex: 1 },
 }));

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1, paddingTop: 2 },
   // The width fits every badge, so that a new state does not wrap the title differently.
-  badge: { minWidth: 104, alignItems: 'flex-end' },
+  badge: { minWidth: 118, alignItems: 'flex-end' },
   // The height fits labels of two lines.
   actions: { flexDirection: 'row', gap: spacing.xs, minHeight: 52 },
   moreButton: { marginLeft: 'auto' },

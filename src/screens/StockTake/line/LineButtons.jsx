@@ -3,16 +3,20 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { isLargeDifference } from '../../../domain/quantity';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { bookLine, undoChange } from '../../../store/counts/actions';
 import { selectLineChanges } from '../../../store/counts/selectors';
+import { spacing } from '../../../theme';
 import { useOpenSheet } from '../sheets/useOpenSheet';
 
-/** Reverses the line's latest change, which it names. */
+/** Reverses the line's latest change, which it names. Its label never wraps, so its height is fixed. */
 export function UndoButton({ item }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -21,16 +25,23 @@ export function UndoButton({ item }) {
 
   return (
     change && (
-      <Button
-        variant="text"
-        isCompact
-        icon="undo"
-        label={t('stockTake.undo', {
-          difference: formatDifference(change.difference),
-        })}
+      <Touchable
         onPress={() => dispatch(undoChange(item.id))}
         style={styles.undo}
-      />
+      >
+        <Icon name="undo" size={22} />
+        <Text
+          variant="bodyBold"
+          color="primary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.undoLabel}
+        >
+          {t('stockTake.undo', {
+            difference: formatDifference(change.difference),
+          })}
+        </Text>
+      </Touchable>
     )
   );
 }
@@ -103,4 +114,12 @@ export function MainLineButton({ item, line, ...buttonProps }) {
   );
 }
 
-const styles = StyleSheet.create({ undo: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  undo: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  undoLabel: { flexShrink: 1 },
+});

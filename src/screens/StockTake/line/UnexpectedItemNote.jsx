@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Banner } from '../../../components/Banner';
+import { getRowPosition, ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
@@ -22,6 +22,7 @@ export function UnexpectedItemNote({ item, line }) {
   const locations = useSelector(state => selectItemLocations(state, item.id))
     .filter(({ bin, systemQty }) => bin.id !== binId && systemQty > 0)
     .sort((first, second) => second.systemQty - first.systemQty);
+  const listedLocations = locations.slice(0, MAX_LISTED_BINS);
 
   function openTransfer(sourceBinId) {
     openScreen('MoveStock', {
@@ -39,21 +40,20 @@ export function UnexpectedItemNote({ item, line }) {
           ? t('stockTake.notExpected')
           : t('stockTake.expectedElsewhere', { count: locations.length })}
       </Text>
-      {locations.slice(0, MAX_LISTED_BINS).map(({ bin, systemQty }) => (
-        <Banner
-          key={bin.id}
-          isInline
-          tone="info"
-          icon="swap-horizontal"
-          text={t('stockTake.moveHere', { bin: bin.code })}
-          trailing={
-            <Text variant="secondary" color="info">
-              {formatQuantity(systemQty, item.unit)}
-            </Text>
-          }
-          onPress={() => openTransfer(bin.id)}
-        />
-      ))}
+      <View>
+        {listedLocations.map(({ bin, systemQty }, index) => (
+          <ListRow
+            key={bin.id}
+            title={t('stockTake.moveHere', { bin: bin.code })}
+            titleColor="info"
+            subtitle={formatQuantity(systemQty, item.unit)}
+            hasChevron
+            onPress={() => openTransfer(bin.id)}
+            style={styles.location}
+            {...getRowPosition(index, listedLocations.length)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -64,5 +64,9 @@ const useStyles = createStyleHook(colors => ({
     paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderColor: colors.border,
+  },
+  location: {
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.infoContainer,
   },
 }));
