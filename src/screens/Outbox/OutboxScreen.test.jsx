@@ -12,6 +12,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  typeText,
 } from '../../../dev/testing/renderApp';
 import { dropBookingResponses } from '../../../dev/testing/routes/bookings';
 import { startDevice } from '../../../dev/testing/TestDevice';
@@ -150,6 +151,9 @@ test('a postponed sign-in can be resumed from the outbox', async () => {
   await bookItem(device, BOLT, 118);
   await device.dispatch(openBin({ binId: BIN_B08.id }));
   await renderApp(device);
+  server.setError('POST /auth/login', 503, 'erp_unavailable');
+  await typeText('Password', 'any password');
+  await pressButton('Sign in');
   await pressButton('Keep counting, sign in later');
   await openMenuEntry(/^Outbox/);
 
