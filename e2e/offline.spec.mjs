@@ -130,7 +130,7 @@ test("the next user sends the previous user's bookings before counting", async (
 
   await app.pressButton('Send 1 booking');
 
-  await expect(app.getButton('Menu')).toBeVisible();
+  await expect(app.getButton(/^Change bin: B-07/)).toBeVisible();
   expect(await erp.listMovements()).toMatchObject([
     { quantity: 118, username: 'operator2' },
   ]);

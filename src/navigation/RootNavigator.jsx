@@ -80,22 +80,24 @@ export function RootNavigator() {
     animation: isMotionReduced ? 'none' : 'default',
   };
 
+  // A navigator reads `initialRouteName` only when it mounts, so each has its own key.
   if (ownerKey === null) {
     return (
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator key="signIn" screenOptions={screenOptions}>
         {renderScreens({ SignIn: SignInScreen })}
       </Stack.Navigator>
     );
   }
   if (hasPreviousBookings) {
     return (
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator key="previousBookings" screenOptions={screenOptions}>
         {renderScreens({ PreviousBookings: PreviousBookingsScreen })}
       </Stack.Navigator>
     );
   }
   return (
     <Stack.Navigator
+      key="main"
       initialRouteName={homeRouteName}
       screenOptions={screenOptions}
     >

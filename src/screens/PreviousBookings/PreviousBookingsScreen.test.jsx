@@ -44,7 +44,7 @@ test('sending books them and leaves the screen', async () => {
   await pressButton('Send 2 bookings');
 
   expect(device.server.movements).toHaveLength(2);
-  expect(queryButton(/^Menu/)).toBeVisible();
+  expect(queryButton(/^Change bin: B-07/)).toBeVisible();
 });
 
 test('discarding books nothing and leaves the screen', async () => {
@@ -54,7 +54,7 @@ test('discarding books nothing and leaves the screen', async () => {
   await pressButton('Discard');
 
   expect(device.server.movements).toEqual([]);
-  expect(queryButton(/^Menu/)).toBeVisible();
+  expect(queryButton(/^Change bin: B-07/)).toBeVisible();
 });
 
 test('the button is busy while they are being sent', async () => {
