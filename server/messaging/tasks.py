@@ -4,8 +4,7 @@ from redis import RedisError
 
 from accounts.models import UserSession
 from messaging.broadcast import broadcast_event
-from messaging.change_buffer import pop_changes
-from messaging.events import build_bins_changed_event, build_message_event
+from messaging.events import build_message_event
 from messaging.models import DeviceRegistration, Message
 
 
@@ -13,13 +12,6 @@ from messaging.models import DeviceRegistration, Message
 def relay_message(message_id: int) -> None:
     message = Message.objects.select_related("warehouse", "sender", "bin").get(id=message_id)
     broadcast_event(message.warehouse_id, build_message_event(message))
-
-
-@shared_task
-def broadcast_bin_changes(warehouse_id: int) -> None:
-    changes = pop_changes(warehouse_id)
-    if changes:
-        broadcast_event(warehouse_id, build_bins_changed_event(changes))
 
 
 @shared_task
