@@ -4,14 +4,14 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { DEFAULT_LANGUAGE } from './languages';
-import en from './locales/en';
+import { resources } from './resources';
 
 export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
-    resources: { en: { translation: en } },
+    resources,
     initAsync: false,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
