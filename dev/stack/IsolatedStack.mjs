@@ -30,8 +30,8 @@ export class IsolatedStack {
     };
   }
 
-  /** Starts the API at `apiUrl`, and the Celery workers with beat. */
-  async startServer() {
+  /** Creates the directory and the database, and reserves `apiPort`. */
+  async createResources() {
     mkdirSync(this.directory, { recursive: true });
     this.cleanupProcess = spawnCleanupProcess(
       [
@@ -51,6 +51,11 @@ export class IsolatedStack {
     this.apiPort = await findFreePort();
     this.apiUrl = `https://localhost:${this.apiPort}`;
     this.environment.TALLYBIN_SERVER_URL = this.apiUrl;
+  }
+
+  /** Starts the API at `apiUrl`, and the Celery workers with beat. */
+  async startServer() {
+    await this.createResources();
     for (const command of buildWorkerCommands(this.directory)) {
       await this.startProcess(command);
     }
