@@ -24,8 +24,10 @@ const network = {
 
 export function createBrowserServices({ serverUrl }) {
   localStorage.deviceId ??= crypto.randomUUID();
-  // `?camera=denied` and `?camera=absent` show the camera's other states.
-  const cameraStatus = new URLSearchParams(location.search).get('camera');
+  // `?camera=denied`, `?camera=absent` and `?notifications=denied` show those states.
+  const query = new URLSearchParams(location.search);
+  const notifications = new FakeNotifications();
+  notifications.isPermitted = query.get('notifications') !== 'denied';
 
   return {
     storage: {
@@ -34,10 +36,10 @@ export function createBrowserServices({ serverUrl }) {
     },
     secureStorage: createFakeSecureStorage(createAsyncStorage('keychain')),
     network,
-    camera: new FakeCamera(cameraStatus ?? 'granted'),
+    camera: new FakeCamera(query.get('camera') ?? 'granted'),
     sound: { playTone() {} },
     haptics: { playVibration() {} },
-    notifications: new FakeNotifications(),
+    notifications,
     push: new WebSocketPushService({ serverUrl }),
     device: new FakeDevice({
       id: localStorage.deviceId,

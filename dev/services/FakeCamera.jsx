@@ -24,6 +24,10 @@ export class FakeCamera {
     return this.status;
   }
 
+  async hasTorch() {
+    return true;
+  }
+
   async requestPermission() {
     this.status = this.permissionResponse;
     return this.status;

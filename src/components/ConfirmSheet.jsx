@@ -10,21 +10,13 @@ export function ConfirmSheet({
   isDestructive = false,
   isBusy,
   onConfirm,
-  onClose,
   ...sheetProps
 }) {
   const { t } = useTranslation();
 
   return (
     <Sheet
-      onClose={onClose}
-      secondaryAction={
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={onClose}
-        />
-      }
+      closeLabel={cancelLabel ?? t('common.cancel')}
       primaryAction={
         <Button
           variant={isDestructive ? 'danger' : 'primary'}

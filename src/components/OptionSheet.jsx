@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { getRowPosition, ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -15,9 +14,6 @@ export function OptionSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const closeButton = (
-    <Button variant="secondary" label={t('common.close')} onPress={onClose} />
-  );
 
   function chooseValue(value) {
     onSelect(value);
@@ -25,7 +21,7 @@ export function OptionSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} secondaryAction={closeButton}>
+    <Sheet title={title} onClose={onClose} closeLabel={t('common.close')}>
       <View role="radiogroup">
         {options.map(({ value, ...rowProps }, index) => (
           <ListRow

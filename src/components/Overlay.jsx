@@ -9,11 +9,17 @@ import { createStyleHook } from '../theme';
  * Dims the screen behind a sheet or a menu. It is drawn inside the screen, because a native
  * `Modal` takes the focus from the wedge input. Without `onScan`, a scan is refused.
  */
-export function Overlay({ label, onClose, onScan, onKey, style, children }) {
+export function Overlay({
+  label,
+  onClose,
+  style,
+  children,
+  ...scannerHandlers
+}) {
   const styles = useStyles();
   const opacity = useEntranceAnimation();
   useBackButton(onClose);
-  usePromptScanner({ onScan, onKey });
+  usePromptScanner(scannerHandlers);
 
   return (
     <View

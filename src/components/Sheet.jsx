@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
 import { useLayout } from '../hooks/useLayout';
 import { createStyleHook, radii, sizes, spacing } from '../theme';
+import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
@@ -13,7 +14,7 @@ const SLIDE_RANGE = { inputRange: [0, 1], outputRange: [64, 0] };
 
 /**
  * A bottom sheet, centered on tablets. Pass it to the `sheet` prop of `Screen`.
- * Its content scrolls, while `secondaryAction` and `primaryAction` stay in view.
+ * Its content scrolls, while its buttons stay in view. `closeLabel` adds one that calls `onClose`.
  */
 export function Sheet({
   title,
@@ -21,6 +22,7 @@ export function Sheet({
   text,
   icon,
   tone,
+  closeLabel,
   secondaryAction,
   primaryAction,
   isFullScreen = false,
@@ -67,6 +69,13 @@ export function Sheet({
         <ButtonRow
           style={{ paddingHorizontal: padding, paddingBottom: padding }}
         >
+          {closeLabel && (
+            <Button
+              variant="secondary"
+              label={closeLabel}
+              onPress={overlayProps.onClose}
+            />
+          )}
           {secondaryAction}
           {primaryAction}
         </ButtonRow>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
 
+import { useLayout } from '../hooks/useLayout';
 import { selectToast } from '../store/feedback/selectors';
 import {
   createStyleHook,
@@ -56,11 +57,15 @@ const TOAST_CONFIG = {
   card: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
 };
 
-/** Shows the store's latest toast over the header, where it covers no count and no main action. */
+/**
+ * Shows the store's latest toast over the brand row, where it covers no count and no main action.
+ * A handheld has no brand row, so there it appears below the title bar.
+ */
 export function ToastHost() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isHandheld } = useLayout();
   const toast = useSelector(selectToast);
 
   const presentToast = useEffectEvent(
@@ -89,7 +94,7 @@ export function ToastHost() {
     <Toast
       type="card"
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.xs}
+      topOffset={insets.top + (isHandheld ? sizes.mainControl : spacing.xs)}
     />
   );
 }

@@ -109,3 +109,11 @@ test('a device without a camera says so', async () => {
 
   expect(screen.getByText('This device has no camera')).toBeOnTheScreen();
 });
+
+test('a camera without a torch has no torch button', async () => {
+  camera.hasTorch = async () => false;
+
+  await openCamera();
+
+  expect(screen.queryByRole('switch', { name: 'Torch' })).toBeNull();
+});

@@ -10,7 +10,7 @@ export class ScanRouter {
     this.store = store;
   }
 
-  /** Adds a ref to `{onScan?, onKey?}` to a `layer`. Returns a function that removes it. */
+  /** Adds a ref to `ScannerHandlers` to a `layer`. Returns a function that removes it. */
   addReceiver(layer, receiver) {
     this.receivers[layer] = [receiver, ...this.receivers[layer]];
     return () => {
@@ -43,6 +43,12 @@ export class ScanRouter {
 
   acceptsKeys() {
     return Boolean(this.getHandlers().onKey);
+  }
+
+  /** A label that drifts into the camera's view is not meant for a keypad or a question. */
+  acceptsCameraScans() {
+    const [prompt] = this.receivers.prompt;
+    return prompt === undefined || Boolean(prompt.current.expectsScan);
   }
 
   isKnownCode(code) {

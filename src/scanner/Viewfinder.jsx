@@ -18,12 +18,17 @@ export function Viewfinder({ hint, isPermitted }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isHandheld } = useLayout();
-  const { CameraView } = useServices().camera;
+  const { camera } = useServices();
   const { router } = useContext(ScannerContext);
   const isScreenFocused = useIsFocused();
   const isActive = useSelector(selectIsForeground) && isScreenFocused;
+  const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [labelTracker] = useState(() => new LabelTracker());
+
+  useEffect(() => {
+    camera.hasTorch().then(setHasTorch);
+  }, [camera]);
 
   useEffect(() => {
     if (isActive) {
@@ -35,7 +40,8 @@ export function Viewfinder({ hint, isPermitted }) {
     codes => {
       // Frames that were already being analyzed still arrive after the camera was stopped.
       const code = isActive ? labelTracker.processFrame(codes) : null;
-      if (code !== null) {
+      // A label is tracked during a prompt too, so that it does not count when the prompt closes.
+      if (code !== null && router.acceptsCameraScans()) {
         router.sendScan(code);
       }
     },
@@ -45,7 +51,7 @@ export function Viewfinder({ hint, isPermitted }) {
   return (
     <View style={[styles.panel, isHandheld && styles.lowPanel]}>
       {isPermitted && (
-        <CameraView
+        <camera.CameraView
           isActive={isActive}
           isTorchOn={isTorchOn && isActive}
           onCodesDetected={handleCodesDetected}
@@ -58,15 +64,17 @@ export function Viewfinder({ hint, isPermitted }) {
           {hint}
         </Text>
       </View>
-      <IconButton
-        role="switch"
-        aria-checked={isTorchOn}
-        icon="flashlight"
-        color={isTorchOn ? 'onAccent' : 'onHeader'}
-        label={t('scanner.torch')}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={[styles.torch, isTorchOn && styles.activeTorch]}
-      />
+      {hasTorch && (
+        <IconButton
+          role="switch"
+          aria-checked={isTorchOn}
+          icon="flashlight"
+          color={isTorchOn ? 'onAccent' : 'onHeader'}
+          label={t('scanner.torch')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+          style={[styles.torch, isTorchOn && styles.activeTorch]}
+        />
+      )}
     </View>
   );
 }

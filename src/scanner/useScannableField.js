@@ -6,13 +6,19 @@ import { decodeTextChange } from './decodeTextChange';
 import { KeystrokeBuffer, SUFFIX_PATTERN } from './KeystrokeBuffer';
 import { ScannerContext } from './ScannerContext';
 
-const DIGIT_PATTERN = /\d/;
+const hasDigit = code => /\d/.test(code);
 
 /**
  * A hardware scanner types into a text field that has the focus. Returns the props of a field that
  * takes such a scan out of its text and sends it to the handlers of `useScanner`.
+ * `isLabelCode` decides on a burst that is not in the catalog. `onSubmit` receives any other Enter.
  */
-export function useScannableField({ value, onChangeText }) {
+export function useScannableField({
+  value,
+  onChangeText,
+  onSubmit,
+  isLabelCode = hasDigit,
+}) {
   const { router, wedgeFocus } = useContext(ScannerContext);
   const isWedgeEnabled = useSelector(selectIsWedgeEnabled);
   const [buffer] = useState(
@@ -30,12 +36,21 @@ export function useScannableField({ value, onChangeText }) {
       ? buffer.findScan({ hasSuffix: true })
       : '';
     buffer.clearText();
-    const isScan = DIGIT_PATTERN.test(code) || router.isKnownCode(code);
-    if (isScan && isWedgeEnabled) {
+    const isScan =
+      isWedgeEnabled && (isLabelCode(code) || router.isKnownCode(code));
+    if (isScan) {
       textRef.current = textRef.current.replace(code, '');
       onChangeText(textRef.current);
       wedgeFocus.takeFocus();
       router.sendScan(code.trim());
+    }
+    return isScan;
+  }
+
+  function handleEnter() {
+    const isScan = handleSuffix();
+    if (!isScan) {
+      onSubmit?.();
     }
   }
 
@@ -58,7 +73,7 @@ export function useScannableField({ value, onChangeText }) {
     value,
     onChangeText: handleChangeText,
     onKeyPress: handleKeyPress,
-    onSubmitEditing: handleSuffix,
+    onSubmitEditing: handleEnter,
     // On Android a Tab only moves the focus.
     onEndEditing: handleSuffix,
   };

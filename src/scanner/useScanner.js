@@ -9,6 +9,7 @@ import { ScannerContext } from './ScannerContext';
  * @property {(key: string) => void} [onKey]
  *   Receives '0' to '9', '.', ',', '+', '*', 'Backspace' and 'Enter' at human speed, and never a
  *   character of a scan. Without it, slowly typed text and Enter is a scan.
+ * @property {boolean} [expectsScan] A prompt receives the camera's scans only if this is true.
  */
 
 /**

@@ -30,6 +30,7 @@
  * @typedef {object} Camera
  * @property {import('react').ComponentType<CameraViewProps>} CameraView
  * @property {() => Promise<'granted' | 'denied' | 'undetermined' | 'absent'>} getStatus
+ * @property {() => Promise<boolean>} hasTorch
  * @property {() => Promise<'granted' | 'denied'>} requestPermission
  * @property {() => Promise<void>} openSettings
  *

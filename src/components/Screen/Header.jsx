@@ -24,6 +24,7 @@ export function Header({
   title,
   titleContent,
   hasNavigation = true,
+  onBack,
   onOpenMenu,
 }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function Header({
                   icon="chevron-left"
                   color="onHeader"
                   label={t('common.back')}
-                  onPress={() => navigation.goBack()}
+                  onPress={onBack ?? (() => navigation.goBack())}
                 />
               )}
               <Text

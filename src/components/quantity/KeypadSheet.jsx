@@ -68,13 +68,7 @@ export function KeypadSheet({
       onClose={onClose}
       onKey={handleKey}
       onScan={onScan && handleScan}
-      secondaryAction={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-        />
-      }
+      closeLabel={t('common.cancel')}
       primaryAction={
         <Button
           label={saveLabel}

@@ -52,13 +52,7 @@ export function CorrectionSheet({
     <Sheet
       title={t('corrections.sheetTitle')}
       onClose={onClose}
-      secondaryAction={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={onClose}
-        />
-      }
+      closeLabel={t('common.cancel')}
       primaryAction={
         <Button
           label={

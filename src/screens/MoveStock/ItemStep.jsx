@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Screen } from '../../components/Screen';
+import { CameraButton } from '../../scanner/CameraButton';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
 import { BinOptionRow } from './BinOptionRow';
 import { BinSheet } from './BinSheet';
-import { CameraButton } from './CameraButton';
 import { StockList } from './StockList';
 
 /** Chooses the item to move from the source bin. */
@@ -41,7 +41,7 @@ export function ItemStep({ form, isCameraOpen, onToggleCamera }) {
       }
     >
       {isCameraEnabled && isCameraOpen && (
-        <CameraPanel hint={t('moveStock.itemHint')} />
+        <CameraPanel hint={t('moveStock.itemHint')} onClose={onToggleCamera} />
       )}
       <StockList
         key={binId}

@@ -28,7 +28,9 @@ export function MoveStockScreen({ navigation, route }) {
   ) : (
     <TransferStep
       item={item}
-      onDone={route.params?.itemId ? navigation.goBack : form.clearItem}
+      onClose={
+        route.params?.itemId ? () => navigation.goBack() : form.clearItem
+      }
       {...stepProps}
     />
   );

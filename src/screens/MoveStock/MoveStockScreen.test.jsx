@@ -167,3 +167,11 @@ test('"Move here from…" is not offered once the found count is booked', async 
 
   expect(screen.queryByText(/Move here from/)).toBeNull();
 });
+
+test("Android's back button returns from a transfer to the list of items", async () => {
+  await enterTransfer();
+
+  act(() => device.services.device.pressBackButton());
+
+  expect(screen.getByText('Scan or choose the item')).toBeVisible();
+});

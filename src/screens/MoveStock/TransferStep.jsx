@@ -10,8 +10,10 @@ import { contentStyles } from '../../components/contentStyles';
 import { KeypadSheet } from '../../components/quantity/KeypadSheet';
 import { Screen } from '../../components/Screen';
 import { isLargeDifference } from '../../domain/quantity';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
+import { CameraButton } from '../../scanner/CameraButton';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { transferStock } from '../../store/counts/actions';
 import {
@@ -21,7 +23,6 @@ import {
 import { showToast } from '../../store/feedback/slice';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
 import { BinSheet } from './BinSheet';
-import { CameraButton } from './CameraButton';
 import { LargeCountsSheet } from './LargeCountsSheet';
 import { OtherLocations } from './OtherLocations';
 import { PrecedingCountNotice } from './PrecedingCountNotice';
@@ -30,13 +31,13 @@ import { TransferBins } from './TransferBins';
 import { useBinCode } from './useBinCode';
 import { useTransferError } from './useTransferError';
 
-/** Asks for the quantity and the bins of `item`, and calls `onDone` once the transfer is stored. */
+/** Asks for the quantity and the bins of `item`, and calls `onClose` once the transfer is stored. */
 export function TransferStep({
   item,
   form,
   isCameraOpen,
   onToggleCamera,
-  onDone,
+  onClose,
 }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -64,6 +65,7 @@ export function TransferStep({
     isLargeDifference(side.systemQty, side.precedingCountQty),
   );
   const closeSheet = () => setSheetType(null);
+  useBackButton(onClose);
   const { submitBooking, isSaving } = useBookingSubmission(
     transferStock,
     () => {
@@ -75,7 +77,7 @@ export function TransferStep({
           detail: item.description,
         }),
       );
-      onDone();
+      onClose();
     },
   );
 
@@ -131,6 +133,7 @@ export function TransferStep({
           ? `${sourceBinCode} → ${targetBinCode}`
           : t('moveStock.title')
       }
+      onBack={onClose}
       sheet={renderSheet()}
       footer={
         <ButtonRow>
@@ -156,7 +159,10 @@ export function TransferStep({
         <PrecedingCountNotice key={side.binId} side={side} unit={item.unit} />
       ))}
       {isCameraEnabled && isCameraOpen && (
-        <CameraPanel hint={t('moveStock.targetHint')} />
+        <CameraPanel
+          hint={t('moveStock.targetHint')}
+          onClose={onToggleCamera}
+        />
       )}
       <ScrollView
         keyboardShouldPersistTaps="always"

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button } from '../../components/Button';
 import { contentStyles } from '../../components/contentStyles';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { matchScan } from '../../domain/scanMatching';
+import { CameraButton } from '../../scanner/CameraButton';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { useScanner } from '../../scanner/useScanner';
 import { selectScanIndex } from '../../store/catalog/selectors';
@@ -43,20 +43,16 @@ export function ScannerTestScreen() {
       title={t('settings.testScanner')}
       footer={
         isCameraEnabled && (
-          <Button
-            variant={isCameraOpen ? 'secondary' : 'primary'}
-            icon={isCameraOpen ? 'close' : 'barcode-scan'}
-            label={
-              isCameraOpen
-                ? t('settings.testCloseCamera')
-                : t('settings.testOpenCamera')
-            }
-            onPress={() => setIsCameraOpen(!isCameraOpen)}
+          <CameraButton
+            label={t('settings.testOpenCamera')}
+            isMain
+            isOpen={isCameraOpen}
+            onToggle={() => setIsCameraOpen(!isCameraOpen)}
           />
         )
       }
     >
-      {isCameraOpen && <CameraPanel />}
+      {isCameraOpen && <CameraPanel onClose={() => setIsCameraOpen(false)} />}
       {scans.length === 0 ? (
         <EmptyState
           icon="barcode-scan"

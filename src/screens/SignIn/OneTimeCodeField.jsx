@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
+import { useSecretField } from './useSecretField';
 
 export function OneTimeCodeField({ form }) {
   const { t } = useTranslation();
+  const fieldProps = useSecretField(
+    form,
+    'oneTimeCode',
+    t('signIn.oneTimeCodeMissing'),
+  );
 
   return (
     <TextField
@@ -15,8 +21,7 @@ export function OneTimeCodeField({ form }) {
       enterKeyHint="go"
       maxLength={32}
       selectTextOnFocus
-      onSubmitEditing={form.submitForm}
-      {...form.getFieldProps('oneTimeCode', t('signIn.oneTimeCodeMissing'))}
+      {...fieldProps}
     />
   );
 }

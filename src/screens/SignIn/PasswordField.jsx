@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
+import { useSecretField } from './useSecretField';
 
 export function PasswordField({ form, ref }) {
   const { t } = useTranslation();
+  const fieldProps = useSecretField(
+    form,
+    'password',
+    t('signIn.passwordMissing'),
+  );
   const [isVisible, setIsVisible] = useState(false);
 
   return (
@@ -18,7 +24,6 @@ export function PasswordField({ form, ref }) {
       autoCorrect={false}
       autoComplete="current-password"
       enterKeyHint="go"
-      onSubmitEditing={form.submitForm}
       trailing={
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -29,7 +34,7 @@ export function PasswordField({ form, ref }) {
           onPress={() => setIsVisible(!isVisible)}
         />
       }
-      {...form.getFieldProps('password', t('signIn.passwordMissing'))}
+      {...fieldProps}
     />
   );
 }

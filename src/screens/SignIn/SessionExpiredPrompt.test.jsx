@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import logins from '../../../dev/seed/logins.json';
 import { bookItem } from '../../../dev/testing/counting';
@@ -109,4 +109,29 @@ test('"Sign in as someone else" opens an empty sign-in form', async () => {
   await pressButton('Sign in as someone else');
 
   expect(screen.getByLabelText('Username')).toHaveDisplayValue('');
+});
+
+describe('a burst and Enter in the password field', () => {
+  async function sendBurst(text) {
+    await typeText('Password', text);
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await advanceTime(0);
+  }
+
+  test.each([BOLT_BARCODE, 'B-08', '5901234123457'])(
+    'is refused as a scan if it is the label %s',
+    async code => {
+      await sendBurst(code);
+
+      expect(screen.getByText(/^Scan not counted/)).toBeOnTheScreen();
+      expect(screen.queryByText('Wrong username or password')).toBeNull();
+      expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+    },
+  );
+
+  test('signs in if it is the password', async () => {
+    await sendBurst(logins.password);
+
+    expect(queryPrompt()).toBeNull();
+  });
 });

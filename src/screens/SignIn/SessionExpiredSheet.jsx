@@ -23,7 +23,7 @@ const OUTAGE_CODES = [
   'server_unavailable',
 ];
 
-/** The password field gets no automatic focus, or the next scan would be sent as the password. */
+/** The password field gets no automatic focus, because the operator may still be scanning. */
 export function SessionExpiredSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();

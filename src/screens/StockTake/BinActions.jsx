@@ -5,8 +5,8 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useLayout } from '../../hooks/useLayout';
-import { useServices } from '../../hooks/useServices';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
+import { CameraButton } from '../../scanner/CameraButton';
 import { useCameraStatus } from '../../scanner/useCameraStatus';
 import { selectBinSummary } from '../../store/counts/binSelectors';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
@@ -23,7 +23,7 @@ export function BinActions({ isCameraOpen, onToggleCamera }) {
   return (
     <View style={styles.row}>
       {isCameraEnabled && (
-        <CameraButton isOpen={isCameraOpen} onToggle={onToggleCamera} />
+        <ScanButton isOpen={isCameraOpen} onToggle={onToggleCamera} />
       )}
       <Button
         label={
@@ -39,41 +39,29 @@ export function BinActions({ isCameraOpen, onToggleCamera }) {
   );
 }
 
-function CameraButton({ isOpen, onToggle }) {
+/** A handheld has room for an icon only. There, the panel explains a denied permission. */
+function ScanButton({ isOpen, onToggle }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isHandheld } = useLayout();
-  const { camera } = useServices();
   const isDenied = useCameraStatus() === 'denied';
-  const label = isOpen ? t('stockTake.closeCamera') : t('stockTake.scan');
 
   if (isHandheld) {
     const icon = isDenied ? 'camera-off-outline' : 'barcode-scan';
     return (
       <IconButton
         icon={isOpen ? 'close' : icon}
-        label={label}
+        label={isOpen ? t('stockTake.closeCamera') : t('stockTake.scan')}
         onPress={onToggle}
         style={styles.roundButton}
       />
     );
   }
-  if (isDenied && !isOpen) {
-    return (
-      <Button
-        variant="secondary"
-        label={t('scanner.enableCamera')}
-        onPress={() => camera.openSettings()}
-        style={styles.button}
-      />
-    );
-  }
   return (
-    <Button
-      variant="secondary"
-      icon={!isOpen && 'barcode-scan'}
-      label={label}
-      onPress={onToggle}
+    <CameraButton
+      label={t('stockTake.scan')}
+      isOpen={isOpen}
+      onToggle={onToggle}
       style={styles.button}
     />
   );

@@ -15,7 +15,7 @@ import { NoLines, NoMatchingLines } from './NoLines';
 import { ScanAnnouncer } from './ScanAnnouncer';
 
 /** The camera or the filters, then the lines. Notices go below them, where they move no row. */
-export function BinContent({ isCameraOpen }) {
+export function BinContent({ isCameraOpen, onCloseCamera }) {
   const { isTablet } = useLayout();
   const binId = useSelector(selectCurrentBinId);
   const hasLines = useSelector(state => selectRowItemIds(state).length > 0);
@@ -27,7 +27,7 @@ export function BinContent({ isCameraOpen }) {
 
   return (
     <>
-      {isCameraOpen && <CameraPanel />}
+      {isCameraOpen && <CameraPanel onClose={onCloseCamera} />}
       {hasFilters && (
         <LineFilters filter={filter} onSelect={setSelectedFilter} />
       )}

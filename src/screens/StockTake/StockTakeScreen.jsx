@@ -30,7 +30,12 @@ export function StockTakeScreen() {
 
   useEffect(() => setLineSheet(null), [binId]);
 
-  const content = <BinContent isCameraOpen={isCameraOpen} />;
+  const content = (
+    <BinContent
+      isCameraOpen={isCameraOpen}
+      onCloseCamera={() => setIsCameraRequested(false)}
+    />
+  );
   const actions = (
     <BinActions
       isCameraOpen={isCameraOpen}

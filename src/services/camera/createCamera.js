@@ -13,10 +13,17 @@ const STATUSES_BY_PERMISSION = {
   'not-determined': 'undetermined',
 };
 
-async function getStatus() {
+function findBackCamera() {
   // CameraX can fail to initialize on a handheld that has no camera.
-  const device = await getDefaultCameraDevice('back').catch(() => undefined);
-  return device
+  return getDefaultCameraDevice('back').catch(() => undefined);
+}
+
+async function hasTorch() {
+  return (await findBackCamera())?.hasTorch ?? false;
+}
+
+async function getStatus() {
+  return (await findBackCamera())
     ? STATUSES_BY_PERMISSION[VisionCamera.cameraPermissionStatus]
     : 'absent';
 }
@@ -30,6 +37,7 @@ export function createCamera() {
   return {
     CameraView,
     getStatus,
+    hasTorch,
     requestPermission,
     openSettings: () => Linking.openSettings(),
   };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { getRowPosition, ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 
@@ -10,16 +9,7 @@ export function RowsSheet({ rows, ...sheetProps }) {
   const { t } = useTranslation();
 
   return (
-    <Sheet
-      secondaryAction={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={sheetProps.onClose}
-        />
-      }
-      {...sheetProps}
-    >
+    <Sheet closeLabel={t('common.cancel')} {...sheetProps}>
       <View>
         {rows.map((rowProps, index) => (
           <ListRow

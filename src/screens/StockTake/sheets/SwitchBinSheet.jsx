@@ -30,6 +30,7 @@ export function SwitchBinSheet({ binId, onScan, onClose }) {
       cancelLabel={t('stockTake.switchBin.stay')}
       confirmLabel={t('stockTake.switchBin.confirm')}
       onConfirm={() => openBin(binId)}
+      expectsScan
       onScan={onScan}
       onClose={onClose}
     >
