@@ -13,7 +13,7 @@ export function LanguageProvider({ children }) {
   const { device } = useServices();
   const language =
     useSelector(selectChosenLanguage) ?? findDefaultLanguage(device.locales);
-  const [i18n] = useState(() => createI18n(language));
+  const [i18n] = useState(() => createI18n(language, device.locales));
   const formatters = useMemo(
     () => createFormatters({ i18n, language, device }),
     [i18n, language, device],

@@ -1,5 +1,5 @@
 import { PIECE_UNIT, QUANTITY_DECIMAL_PLACES } from '../domain/quantity';
-import { getLanguageCode } from './languages';
+import { findLocale } from './languages';
 
 function isDaysAgo(date, dayCount) {
   const expectedDate = new Date();
@@ -10,9 +10,7 @@ function isDaysAgo(date, dayCount) {
 /** Creates the functions that turn values into text. A `time` is an ISO string or a timestamp. */
 export function createFormatters({ i18n, language, device }) {
   const t = i18n.getFixedT(language);
-  // The device's region decides between variants such as en-US and en-GB.
-  const locale =
-    device.locales.find(tag => getLanguageCode(tag) === language) ?? language;
+  const locale = findLocale(language, device.locales);
   const numberFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: QUANTITY_DECIMAL_PLACES,
   });

@@ -21,3 +21,8 @@ export function findDefaultLanguage(locales) {
     DEFAULT_LANGUAGE
   );
 }
+
+/** Returns the device's regional variant of `language`, such as en-GB or es-MX, if it has one. */
+export function findLocale(language, locales) {
+  return locales.find(tag => getLanguageCode(tag) === language) ?? language;
+}

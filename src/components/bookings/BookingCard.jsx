@@ -11,9 +11,21 @@ import { BookingSummary } from './BookingSummary';
 import { CardActions } from './CardActions';
 
 const STATE_APPEARANCES = {
-  pending: { tone: 'warning', icon: 'clock-outline' },
-  sending: { tone: 'info', icon: 'cloud-upload-outline' },
-  failed: { tone: 'error', icon: 'alert-circle' },
+  pending: {
+    labelKey: 'outbox.states.pending',
+    tone: 'warning',
+    icon: 'clock-outline',
+  },
+  sending: {
+    labelKey: 'outbox.states.sending',
+    tone: 'info',
+    icon: 'cloud-upload-outline',
+  },
+  failed: {
+    labelKey: 'outbox.states.failed',
+    tone: 'error',
+    icon: 'alert-circle',
+  },
 };
 
 /**
@@ -24,6 +36,7 @@ export function BookingCard({ entry, actions = [], isHeld = false }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { booking, canDiscard } = entry;
+  const { labelKey, tone, icon } = STATE_APPEARANCES[booking.state];
   const discardAction = {
     icon: 'trash-can-outline',
     label: t('outbox.discard'),
@@ -36,12 +49,7 @@ export function BookingCard({ entry, actions = [], isHeld = false }) {
       <View style={styles.content}>
         <BookingSummary
           booking={booking}
-          badge={
-            <Badge
-              label={t(`outbox.states.${booking.state}`)}
-              {...STATE_APPEARANCES[booking.state]}
-            />
-          }
+          badge={<Badge label={t(labelKey)} tone={tone} icon={icon} />}
         />
         <BookingStatus entry={entry} isHeld={isHeld} />
       </View>

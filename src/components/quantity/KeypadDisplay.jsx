@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { evaluateEntry, hasOperator } from '../../domain/keypadEntry';
 import { calculateDifference } from '../../domain/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
+import { QUANTITY_ERROR_KEYS } from '../../i18n/textKeys';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { Difference } from '../Difference';
 import { Icon } from '../Icon';
@@ -69,7 +70,7 @@ export function KeypadDisplay({ item, details, referenceQty = null, entry }) {
           <>
             <Icon name="alert-circle" size={16} color="error" />
             <Text variant="badge" color="error" style={styles.fill}>
-              {t(`keypad.errors.${error}`)}
+              {t(QUANTITY_ERROR_KEYS[error])}
             </Text>
           </>
         )}

@@ -7,14 +7,35 @@ import { QuantityTile } from '../../components/quantity/QuantityTile';
 import { Text } from '../../components/Text';
 import { isQueued } from '../../domain/booking';
 import { useFormatters } from '../../hooks/useFormatters';
+import { CORRECTION_REASON_KEYS } from '../../i18n/textKeys';
 import { spacing } from '../../theme';
 
 const STATE_APPEARANCES = {
-  queued: { tone: 'warning', icon: 'clock-outline' },
-  correctionPending: { tone: 'warning', icon: 'clock-edit-outline' },
-  corrected: { tone: 'success', icon: 'check-circle' },
-  failed: { tone: 'error', icon: 'alert-circle' },
-  superseded: { tone: 'neutral', icon: 'history' },
+  queued: {
+    labelKey: 'corrections.states.queued',
+    tone: 'warning',
+    icon: 'clock-outline',
+  },
+  correctionPending: {
+    labelKey: 'corrections.states.correctionPending',
+    tone: 'warning',
+    icon: 'clock-edit-outline',
+  },
+  corrected: {
+    labelKey: 'corrections.states.corrected',
+    tone: 'success',
+    icon: 'check-circle',
+  },
+  failed: {
+    labelKey: 'corrections.states.failed',
+    tone: 'error',
+    icon: 'alert-circle',
+  },
+  superseded: {
+    labelKey: 'corrections.states.superseded',
+    tone: 'neutral',
+    icon: 'history',
+  },
 };
 
 /** Returns a key of `STATE_APPEARANCES`, or null for a booked count without a correction. */
@@ -37,13 +58,13 @@ export function CountRow({ entry, onSelect, ...rowProps }) {
   const { formatNumber, formatTime } = useFormatters();
   const { count, latest, isSuperseded } = entry;
   const { item } = count;
-  const state = getCountState(entry);
+  const badge = STATE_APPEARANCES[getCountState(entry)];
   const correctionDetails = [
     latest.previousQty !== null &&
       t('corrections.correctedFrom', {
         quantity: formatNumber(latest.previousQty),
       }),
-    latest.reason && t(`corrections.reasons.${latest.reason}`),
+    latest.reason && t(CORRECTION_REASON_KEYS[latest.reason]),
     latest.note,
   ].filter(Boolean);
 
@@ -56,11 +77,12 @@ export function CountRow({ entry, onSelect, ...rowProps }) {
       onPress={isSuperseded ? undefined : () => onSelect(count.countId)}
       {...rowProps}
     >
-      {state && (
+      {badge && (
         <View style={styles.state}>
           <Badge
-            label={t(`corrections.states.${state}`)}
-            {...STATE_APPEARANCES[state]}
+            label={t(badge.labelKey)}
+            tone={badge.tone}
+            icon={badge.icon}
           />
           {correctionDetails.length > 0 && (
             <Text

@@ -9,6 +9,7 @@ import {
   findNoteError,
   MAX_NOTE_LENGTH,
 } from '../../domain/correction';
+import { CORRECTION_REASON_KEYS, NOTE_ERROR_KEYS } from '../../i18n/textKeys';
 import { useScannableField } from '../../scanner/useScannableField';
 import { spacing } from '../../theme';
 
@@ -41,7 +42,7 @@ export function ReasonFields({ form, isSubmitted, noteRef, onChange }) {
           {CORRECTION_REASONS.map(reason => (
             <Chip
               key={reason}
-              label={t(`corrections.reasons.${reason}`)}
+              label={t(CORRECTION_REASON_KEYS[reason])}
               isSelected={reason === form.reason}
               onPress={() => onChange({ reason })}
               style={styles.chip}
@@ -61,7 +62,7 @@ export function ReasonFields({ form, isSubmitted, noteRef, onChange }) {
         enterKeyHint="done"
         error={
           isNoteErrorShown &&
-          t(`corrections.errors.${noteError}`, { maxLength: MAX_NOTE_LENGTH })
+          t(NOTE_ERROR_KEYS[noteError], { maxLength: MAX_NOTE_LENGTH })
         }
         {...noteProps}
       />

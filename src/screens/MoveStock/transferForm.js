@@ -1,5 +1,6 @@
 import { findQuantityError, stepQuantity } from '../../domain/quantity';
 import { matchScan } from '../../domain/scanMatching';
+import { QUANTITY_ERROR_KEYS } from '../../i18n/textKeys';
 import {
   selectItemsById,
   selectScanIndex,
@@ -40,7 +41,7 @@ export function planItemChange(item, quantity) {
   }
   const quantityError = findQuantityError(quantity, item.unit);
   return quantityError
-    ? { errorKey: `keypad.errors.${quantityError}` }
+    ? { errorKey: QUANTITY_ERROR_KEYS[quantityError] }
     : { changes: { itemId: item.id, quantity } };
 }
 

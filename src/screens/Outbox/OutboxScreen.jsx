@@ -19,6 +19,12 @@ import { NoBookings } from './NoBookings';
 import { OutboxCard } from './OutboxCard';
 import { selectNeedsSignIn, selectRetryableLocalIds } from './selectors';
 
+const TAB_LABEL_KEYS = {
+  all: 'outbox.tabs.all',
+  pending: 'outbox.tabs.pending',
+  failed: 'outbox.tabs.failed',
+};
+
 export function OutboxScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -73,7 +79,7 @@ export function OutboxScreen() {
         <Tabs
           tabs={Object.entries(entriesByFilter).map(([key, entries]) => ({
             key,
-            label: t(`outbox.tabs.${key}`),
+            label: t(TAB_LABEL_KEYS[key]),
             count: entries.length,
           }))}
           selectedKey={filter}

@@ -14,7 +14,7 @@ import { startDevice } from '../../../dev/testing/TestDevice';
 
 const STOCK_ROUTE = 'GET /bins/:id/stock';
 
-describe('a bin whose stock is not on the device', () => {
+describe('a bin whose stock is not on this device', () => {
   let device;
   let restoreStockRoute;
 
@@ -47,7 +47,9 @@ describe('a bin whose stock is not on the device', () => {
 
     await renderApp(device);
 
-    expect(screen.getByText('This bin is not on the device yet')).toBeVisible();
+    expect(
+      screen.getByText('This bin is not on this device yet'),
+    ).toBeVisible();
   });
 });
 

@@ -6,6 +6,7 @@ import {
   calculateDifference,
   findQuantityError,
 } from '../../domain/quantity';
+import { QUANTITY_ERROR_KEYS } from '../../i18n/textKeys';
 import { selectItemsById, selectStockAsOf } from '../catalog/selectors';
 import { reportError } from '../feedback/sagas';
 import { playFeedback } from '../feedback/slice';
@@ -56,7 +57,7 @@ function findErrorKey(item, countedQty) {
     return 'errors.tracked_item';
   }
   const quantityError = findQuantityError(countedQty, item.unit);
-  return quantityError && `keypad.errors.${quantityError}`;
+  return quantityError && QUANTITY_ERROR_KEYS[quantityError];
 }
 
 /** `source` is 'scan' or 'edit'. A `countedQty` of null clears the count. */

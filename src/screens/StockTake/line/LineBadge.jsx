@@ -3,12 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 
 export const STATE_APPEARANCES = {
-  uncounted: { tone: 'neutral', icon: 'circle-outline' },
-  counted: { tone: 'info', icon: 'pencil' },
-  queued: { tone: 'warning', icon: 'clock-outline' },
-  booked: { tone: 'success', icon: 'check-circle' },
-  failed: { tone: 'error', icon: 'alert-circle' },
-  tracked: { tone: 'neutral', icon: 'lock-outline' },
+  uncounted: {
+    labelKey: 'stockTake.states.uncounted',
+    tone: 'neutral',
+    icon: 'circle-outline',
+  },
+  counted: {
+    labelKey: 'stockTake.states.counted',
+    tone: 'info',
+    icon: 'pencil',
+  },
+  queued: {
+    labelKey: 'stockTake.states.queued',
+    tone: 'warning',
+    icon: 'clock-outline',
+  },
+  booked: {
+    labelKey: 'stockTake.states.booked',
+    tone: 'success',
+    icon: 'check-circle',
+  },
+  failed: {
+    labelKey: 'stockTake.states.failed',
+    tone: 'error',
+    icon: 'alert-circle',
+  },
+  tracked: {
+    labelKey: 'stockTake.states.tracked',
+    tone: 'neutral',
+    icon: 'lock-outline',
+  },
 };
 
 export function getBadgeState(item, line) {
@@ -17,12 +41,7 @@ export function getBadgeState(item, line) {
 
 export function LineBadge({ item, line }) {
   const { t } = useTranslation();
-  const state = getBadgeState(item, line);
+  const { labelKey, tone, icon } = STATE_APPEARANCES[getBadgeState(item, line)];
 
-  return (
-    <Badge
-      label={t(`stockTake.states.${state}`)}
-      {...STATE_APPEARANCES[state]}
-    />
-  );
+  return <Badge label={t(labelKey)} tone={tone} icon={icon} />;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateDifference } from '../../../domain/quantity';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getBadgeState } from './LineBadge';
+import { getBadgeState, STATE_APPEARANCES } from './LineBadge';
 
 /** Returns a line's name for screen readers. */
 export function useLineLabel(item, line) {
@@ -12,7 +12,7 @@ export function useLineLabel(item, line) {
   const values = {
     description: item.description,
     number: item.number,
-    state: t(`stockTake.states.${getBadgeState(item, line)}`),
+    state: t(STATE_APPEARANCES[getBadgeState(item, line)].labelKey),
     systemQty: formatNumber(systemQty),
   };
 
