@@ -1,3 +1,14 @@
+// SQLite's limit on the parameters of a statement, up to Android 11.
+const MAX_KEY_COUNT = 999;
+
+function checkKeyCount(keys) {
+  if (keys.length > MAX_KEY_COUNT) {
+    throw new Error(
+      `${keys.length} keys exceed the limit of ${MAX_KEY_COUNT}.`,
+    );
+  }
+}
+
 /** An in-memory AsyncStorage database. Set `isFailing` to make every call reject. */
 export class MemoryStorage {
   entries = new Map();
@@ -16,6 +27,7 @@ export class MemoryStorage {
   }
 
   async getMany(keys) {
+    checkKeyCount(keys);
     this.throwIfFailing();
     return Object.fromEntries(
       keys.map(key => [key, this.entries.get(key) ?? null]),
@@ -23,6 +35,7 @@ export class MemoryStorage {
   }
 
   async setMany(valuesByKey) {
+    checkKeyCount(Object.keys(valuesByKey));
     this.throwIfFailing();
     Object.entries(valuesByKey).forEach(([key, value]) =>
       this.entries.set(key, value),
@@ -30,6 +43,7 @@ export class MemoryStorage {
   }
 
   async removeMany(keys) {
+    checkKeyCount(keys);
     this.throwIfFailing();
     keys.forEach(key => this.entries.delete(key));
   }

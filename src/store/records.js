@@ -2,17 +2,7 @@ import { call } from 'redux-saga/effects';
 
 import { getServices } from './effects';
 import { reportError } from './feedback/sagas';
-
-// Each key is one SQL parameter, and SQLite allows 999 up to Android 11.
-const MAX_KEYS_PER_QUERY = 900;
-
-function splitKeys(keys) {
-  return Array.from(
-    { length: Math.ceil(keys.length / MAX_KEYS_PER_QUERY) },
-    (_value, index) =>
-      keys.slice(index * MAX_KEYS_PER_QUERY, (index + 1) * MAX_KEYS_PER_QUERY),
-  );
-}
+import { splitKeys } from './storageLimits';
 
 /** Returns the values of all keys of `storage.records` that start with `keyPrefix`. */
 export function* readRecords(keyPrefix) {
@@ -28,15 +18,17 @@ export function* readRecords(keyPrefix) {
   return records;
 }
 
-/** Writes `records` in one transaction. On failure it tells the user and returns false. */
-export function* writeRecords(records, getKey) {
+/**
+ * Writes up to 999 `[key, record]` entries in one transaction.
+ * On failure it tells the user and returns false.
+ */
+export function* writeRecords(entries) {
   const { storage } = yield getServices();
-  const entries = records.map(record => [
-    getKey(record),
-    JSON.stringify(record),
-  ]);
+  const jsonByKey = Object.fromEntries(
+    entries.map(([key, record]) => [key, JSON.stringify(record)]),
+  );
   try {
-    yield call([storage.records, 'setMany'], Object.fromEntries(entries));
+    yield call([storage.records, 'setMany'], jsonByKey);
     return true;
   } catch {
     yield call(reportError, 'errors.storage_write_failed');
@@ -44,12 +36,12 @@ export function* writeRecords(records, getKey) {
   }
 }
 
-/** Deletes `records`. On failure it tells the user and returns false. */
-export function* deleteRecords(records, getKey) {
+/** Deletes the records of `keys`. On failure it tells the user and returns false. */
+export function* deleteRecords(keys) {
   const { storage } = yield getServices();
   try {
-    for (const keys of splitKeys(records.map(getKey))) {
-      yield call([storage.records, 'removeMany'], keys);
+    for (const chunk of splitKeys(keys)) {
+      yield call([storage.records, 'removeMany'], chunk);
     }
     return true;
   } catch {

@@ -28,6 +28,7 @@ export function addAccountRoutes(server) {
     return {
       body: {
         token: `token-${server.requests.length}:${user.username}`,
+        signedInAt: new Date(),
         expiresAt: new Date(Date.now() + TOKEN_LIFETIME_MS),
         userId: user.username,
         displayName: user.displayName,

@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useScannableField } from '../../scanner/useScannableField';
-import {
-  selectBinsById,
-  selectMatchingBins,
-} from '../../store/catalog/selectors';
+import { selectBinsById } from '../../store/catalog/selectors';
+import { selectMatchingBins } from '../../store/counts/archivedBinSelectors';
 import { spacing } from '../../theme';
 import { contentStyles } from '../contentStyles';
 import { EmptyState } from '../EmptyState';

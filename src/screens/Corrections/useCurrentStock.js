@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { selectStockRequest } from '../../store/catalog/selectors';
 import { refreshBinStock } from '../../store/catalog/slice';
-import { selectStockRequest } from '../../store/outbox/selectStockRequest';
 import { selectCurrentWarehouseId } from '../../store/warehouses/selectors';
 import { selectQtyAfterBooking } from './selectors';
 

@@ -8,10 +8,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { matchScan } from '../../domain/scanMatching';
 import { useScanner } from '../../scanner/useScanner';
-import { selectScanIndex } from '../../store/catalog/selectors';
+import {
+  selectNeedsServerSearch,
+  selectScanIndex,
+} from '../../store/catalog/selectors';
 import { addLine, scanCode } from '../../store/counts/actions';
 import { playFeedback } from '../../store/feedback/slice';
-import { selectNeedsServerSearch } from '../../store/itemSearch/selectors';
 import { SearchForm } from './SearchForm';
 
 export function ItemSearchScreen({ navigation, route }) {

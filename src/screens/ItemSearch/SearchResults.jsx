@@ -8,9 +8,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { getRowPosition } from '../../components/ListRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { selectIsCatalogComplete } from '../../store/catalog/selectors';
 import {
+  selectIsCatalogComplete,
   selectNeedsServerSearch,
+} from '../../store/catalog/selectors';
+import {
   selectSearchResults,
   selectServerSearch,
 } from '../../store/itemSearch/selectors';

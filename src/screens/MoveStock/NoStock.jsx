@@ -4,9 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { selectBinStock } from '../../store/catalog/selectors';
+import {
+  selectBinStock,
+  selectStockRequest,
+} from '../../store/catalog/selectors';
 import { refreshBinStock } from '../../store/catalog/slice';
-import { selectStockRequest } from '../../store/outbox/selectStockRequest';
 import { useBinCode } from './useBinCode';
 
 /** Says why a bin lists no items. */

@@ -46,7 +46,7 @@ function selectLatestServerTime(state, binId) {
 function* storeConfirmation(ownerKey, { payload: binId }) {
   const asOf = yield select(selectLatestServerTime, binId);
   const confirmation = { ownerKey, binId, asOf };
-  if (yield call(writeRecords, [confirmation], getKey)) {
+  if (yield call(writeRecords, [[getKey(confirmation), confirmation]])) {
     const confirmations = yield select(selectUnsentConfirmations);
     yield put(setUnsentConfirmations([...confirmations, confirmation]));
     yield put(playFeedback('success'));
@@ -73,7 +73,7 @@ function* removeConfirmations(confirmations) {
   // Their bins would show as uncounted until the server's statuses arrive.
   yield put(refreshBinStatuses());
   yield race([take(setStatuses), delay(REFRESH_TIMEOUT_MS)]);
-  yield call(deleteRecords, confirmations, getKey);
+  yield call(deleteRecords, confirmations.map(getKey));
   const remainingConfirmations = (yield select(
     selectUnsentConfirmations,
   )).filter(entry => !confirmations.includes(entry));

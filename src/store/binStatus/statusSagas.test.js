@@ -157,6 +157,18 @@ test('opening a flagged bin resets its booked lines without asking', async () =>
   expect(device.select(selectCountPrompt)).toBeNull();
 });
 
+test('a flagged bin shows no prompt while its lines are being reset', async () => {
+  const device = await startDevice();
+  await bookItem(device, BOLT, 110);
+  await publishStatus(device, { recounts: [buildRecount()] });
+  const prompts = new Set();
+  device.store.subscribe(() => prompts.add(device.select(selectCountPrompt)));
+
+  await device.dispatch(openBin({ binId: BIN_B07.id }));
+
+  expect([...prompts]).toEqual([null]);
+});
+
 test('a queued recount clears the flag on this device', async () => {
   const device = await startDevice();
   await publishStatus(device, { recounts: [buildRecount()] });

@@ -1,3 +1,4 @@
+import { splitKeys } from '../storageLimits';
 import { serializeChanges } from './serializeChanges';
 import { INITIAL_CHECKPOINT } from './slice';
 import { createEmptyTables, mergeChanges, toChanges } from './tables';
@@ -25,7 +26,9 @@ function getKeyPrefix(catalogKey) {
 
 async function removeKeys(storage, isObsolete) {
   const obsoleteKeys = (await storage.getAllKeys()).filter(isObsolete);
-  await storage.removeMany(obsoleteKeys);
+  for (const keys of splitKeys(obsoleteKeys)) {
+    await storage.removeMany(keys);
+  }
 }
 
 export function removeOtherCatalogs(storage, retainedCatalogKeys) {

@@ -3,8 +3,11 @@ import { call, put, select, take } from 'redux-saga/effects';
 import { fetchItems } from '../../api/items';
 import { matchScan } from '../../domain/scanMatching';
 import { callApi } from '../effects';
-import { selectNeedsServerSearch } from '../itemSearch/selectors';
-import { selectIsCatalogRestored, selectScanIndex } from './selectors';
+import {
+  selectIsCatalogRestored,
+  selectNeedsServerSearch,
+  selectScanIndex,
+} from './selectors';
 import { addItems, resetCatalog, restoreCatalog } from './slice';
 
 const selectMatch = (state, code) => matchScan(selectScanIndex(state), code);

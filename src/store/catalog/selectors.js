@@ -3,7 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { buildBinIndex, searchBins } from '../../domain/binSearch';
 import { sortNaturally } from '../../domain/naturalOrder';
 import { buildScanIndex, matchScan } from '../../domain/scanMatching';
-import { selectSession } from '../session/selectors';
+import { selectCanCallServer, selectSession } from '../session/selectors';
 import {
   selectCurrentBinId,
   selectCurrentWarehouseId,
@@ -45,17 +45,12 @@ export const selectSortedBins = createSelector(selectBinsById, binsById =>
 
 const selectBinIndex = createSelector(selectSortedBins, buildBinIndex);
 
-const selectBinSearchResults = createSelector(
+export const selectBinSearchResults = createSelector(
   [selectBinIndex, (_state, query) => query],
   searchBins,
   // The default would keep the results of every query.
   { memoize: lruMemoize },
 );
-
-export const selectMatchingBins = (state, query) =>
-  query.trim() === ''
-    ? selectSortedBins(state)
-    : selectBinSearchResults(state, query);
 
 const selectBinScanIndex = createSelector(selectSortedBins, bins =>
   buildScanIndex({ items: [], bins }),
@@ -130,11 +125,17 @@ export const selectIsLoadingBins = state =>
   !selectIsCatalogRestored(state) ||
   (state.catalog.download.isRunning && selectBinsById(state).size === 0);
 
+export const selectNeedsServerSearch = state =>
+  selectCanCallServer(state) && !selectIsCatalogComplete(state);
+
+/** Returns `{isLoading, error}` of a bin's running or failed stock request, or null. */
+export const selectStockRequest = (state, binId) =>
+  state.catalog.binRefreshes.get(binId) ?? null;
+
 /** Returns `{isLoading, error}` for the stock of the current bin. */
 export function selectBinRefresh(state) {
   if (!selectIsCatalogRestored(state)) {
     return RUNNING_REFRESH;
   }
-  const binId = selectCurrentBinId(state);
-  return state.catalog.binRefreshes.get(binId) ?? IDLE_REFRESH;
+  return selectStockRequest(state, selectCurrentBinId(state)) ?? IDLE_REFRESH;
 }

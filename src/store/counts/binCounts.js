@@ -7,6 +7,7 @@
  * @property {string} binId
  * @property {string} itemId
  * @property {object} item A copy of the catalog's item, for when the catalog no longer has it.
+ * @property {object | null} bin A copy of the catalog's bin, for the same reason.
  * @property {number | null} countedQty
  * @property {string | null} countId A new id for each change of `countedQty`.
  * @property {string | null} stockAsOf The bin's `stockAsOf` when the count began.
@@ -21,6 +22,13 @@ const PARTITION_COUNT = 64;
 export const EMPTY_BIN_COUNTS = {
   partitions: Array(PARTITION_COUNT).fill([]),
   addedItemIds: [],
+};
+
+export const UNCOUNTED_FIELDS = {
+  countedQty: null,
+  countId: null,
+  stockAsOf: null,
+  updatedAt: null,
 };
 
 export function getBinKey({ ownerKey, binId }) {

@@ -1,25 +1,32 @@
-import { bookItem, countItem } from '../../../dev/testing/counting';
+import {
+  bookItem,
+  countItem,
+  getLastBooking,
+} from '../../../dev/testing/counting';
+import { FakeServer } from '../../../dev/testing/FakeServer';
 import {
   BEARING,
-  BIN_B07,
   BIN_B08,
   BOLT,
+  BOLT_BARCODE,
+  EMPTY_BIN,
   GLOVES,
   GREASE,
-  TAPE,
 } from '../../../dev/testing/fixtures';
+import {
+  splitCatalog,
+  STOCK_ROUTE,
+} from '../../../dev/testing/routes/inventory';
+import { delayWrites } from '../../../dev/testing/storageWrites';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { addItems } from '../catalog/slice';
-import { bookBin, bookLine, setCount, transferStock } from './actions';
+import { selectToast } from '../feedback/selectors';
+import { openBin } from '../preferences/slice';
+import { signOut } from '../session/slice';
+import { selectCurrentBinId } from '../warehouses/selectors';
+import { bookBin, bookLine, scanCode, setCount } from './actions';
 import { selectBinSummary } from './binSelectors';
 import { selectBulkBooking, selectLineView } from './selectors';
-
-const TRANSFER = {
-  itemId: BOLT.id,
-  quantity: 12,
-  binId: BIN_B07.id,
-  targetBinId: BIN_B08.id,
-};
 
 let device;
 
@@ -109,94 +116,40 @@ test("the bin's summary separates booked from unbooked lines", async () => {
   });
 });
 
-test('a transfer books an unbooked count of its item first', async () => {
-  await countItem(device, BOLT, 118);
+test("a line is not booked before its bin's stock has loaded", async () => {
+  const server = new FakeServer();
+  splitCatalog(server);
+  server.setError(STOCK_ROUTE, 503, 'erp_unavailable');
+  device = await startDevice({ server });
+  await device.dispatch(scanCode(BOLT_BARCODE));
 
-  await device.dispatch(transferStock(TRANSFER));
+  await device.dispatch(bookLine(BOLT.id));
 
-  expect(device.server.movements).toMatchObject([
-    { type: 'count', quantity: 118 },
-    { type: 'transfer', ...TRANSFER },
-  ]);
+  expect(device.select(selectLineView, BOLT.id).state).toBe('counted');
+  expect(device.select(selectToast).textKey).toBe('stockTake.stockUnknown');
 });
 
-test('after an offline transfer both lines are uncounted and show the new stock', async () => {
-  await device.setIsOnline(false);
-  await countItem(device, BOLT, 118);
-
-  await device.dispatch(transferStock(TRANSFER));
-
-  const views = [BIN_B07, BIN_B08].map(bin =>
-    device.select(selectLineView, BOLT.id, bin.id),
-  );
-  expect(views).toMatchObject([
-    { state: 'uncounted', systemQty: 106 },
-    { state: 'uncounted', systemQty: 32 },
-  ]);
-});
-
-describe('a transfer of stock that was found in the open bin', () => {
-  function moveTapeHere(quantity) {
-    return device.dispatch(
-      transferStock({
-        itemId: TAPE.id,
-        quantity,
-        binId: BIN_B08.id,
-        targetBinId: BIN_B07.id,
-        isCountedInTarget: true,
-      }),
-    );
-  }
-
-  test.each([
-    { quantity: 5, remainingQty: 0 },
-    { quantity: 3, remainingQty: 2 },
-    { quantity: 8, remainingQty: 0 },
-  ])(
-    'first books $remainingQty of a count of 5 if it moves $quantity',
-    async ({ quantity, remainingQty }) => {
-      await countItem(device, TAPE, 5);
-
-      await moveTapeHere(quantity);
-
-      expect(device.server.movements).toMatchObject([
-        { type: 'count', quantity: remainingQty },
-        { type: 'transfer', quantity },
-      ]);
-    },
-  );
-
-  test('leaves the line uncounted, with the found quantity as its stock', async () => {
-    await countItem(device, TAPE, 5);
-
-    await moveTapeHere(5);
-
-    expect(device.select(selectLineView, TAPE.id)).toMatchObject({
-      state: 'uncounted',
-      systemQty: 5,
-    });
+describe('while a bulk booking is being stored', () => {
+  beforeEach(async () => {
+    await countItem(device, BOLT, 118);
+    delayWrites(device.services.storage.records, 100);
+    await device.dispatch(bookBin({ nextBinId: BIN_B08.id }));
   });
 
-  test('does not double a count that is already booked', async () => {
-    await bookItem(device, TAPE, 5);
+  test("the next user's sign-in does not change who counted", async () => {
+    await device.dispatch(signOut());
+    await device.signIn('operator2');
 
-    await moveTapeHere(5);
+    await device.advanceTime(1000);
 
-    expect(device.server.stock).toMatchObject({
-      [BIN_B07.id]: { [TAPE.id]: 5 },
-      [BIN_B08.id]: { [TAPE.id]: 67 },
-    });
+    expect(getLastBooking(device).userId).toBe('operator');
   });
 
-  test('keeps the whole count if it cannot be stored', async () => {
-    await countItem(device, TAPE, 5);
-    device.services.storage.records.isFailing = true;
+  test('a bin that the user opens stays open', async () => {
+    await device.dispatch(openBin({ binId: EMPTY_BIN.id }));
 
-    await moveTapeHere(5);
+    await device.advanceTime(1000);
 
-    expect(device.select(selectLineView, TAPE.id)).toMatchObject({
-      state: 'counted',
-      countedQty: 5,
-    });
+    expect(device.select(selectCurrentBinId)).toBe(EMPTY_BIN.id);
   });
 });

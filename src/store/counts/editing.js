@@ -7,25 +7,23 @@ import {
   findQuantityError,
 } from '../../domain/quantity';
 import { QUANTITY_ERROR_KEYS } from '../../i18n/textKeys';
-import { selectItemsById, selectStockAsOf } from '../catalog/selectors';
+import {
+  selectCurrentBin,
+  selectItemsById,
+  selectStockAsOf,
+} from '../catalog/selectors';
 import { reportError } from '../feedback/sagas';
 import { playFeedback } from '../feedback/slice';
 import { selectOwnerKey, selectSession } from '../session/selectors';
 import { selectCurrentBinId } from '../warehouses/selectors';
-import { deleteLines, saveLine, writeLines } from './persistence';
+import { UNCOUNTED_FIELDS } from './binCounts';
+import { deleteLines, saveLine, writeLine } from './persistence';
 import {
   selectLineChanges,
   selectLineView,
   selectStoredLine,
 } from './selectors';
 import { activateLine, changeLine, clearChanges, removeChange } from './slice';
-
-const UNCOUNTED_FIELDS = {
-  countedQty: null,
-  countId: null,
-  stockAsOf: null,
-  updatedAt: null,
-};
 
 function selectLineOrNewLine(state, itemId) {
   return (
@@ -34,6 +32,7 @@ function selectLineOrNewLine(state, itemId) {
       binId: selectCurrentBinId(state),
       itemId,
       item: selectItemsById(state).get(itemId),
+      bin: selectCurrentBin(state),
       addedAt: selectLineView(state, itemId).isRemovable ? Date.now() : null,
       ...UNCOUNTED_FIELDS,
     }
@@ -89,7 +88,7 @@ function* changeCount(view, countedQty, { source, editId }) {
       change: { itemId, previousLine, difference, source, editId, time },
     }),
   );
-  yield call(writeLines, [line]);
+  yield call(writeLine, line);
 }
 
 export function* countMatch({ itemId, quantity }) {

@@ -8,6 +8,8 @@ const KEY_PREFIX = 'count/';
 
 const getStorageKey = line => `${KEY_PREFIX}${getBinKey(line)}/${line.itemId}`;
 
+export const toLineEntry = line => [getStorageKey(line), line];
+
 export function* restoreCounts() {
   const lines = yield call(readRecords, KEY_PREFIX);
   yield put(
@@ -15,15 +17,14 @@ export function* restoreCounts() {
   );
 }
 
-/** Returns whether `lines` were persisted. */
-export function* writeLines(lines) {
-  return yield call(writeRecords, lines, getStorageKey);
+export function* writeLine(line) {
+  yield call(writeRecords, [toLineEntry(line)]);
 }
 
 /** Shows `line` at once, then persists it. If storage fails, the line stays in the store. */
 export function* saveLine(line) {
   yield put(setLines([line]));
-  yield call(writeLines, [line]);
+  yield call(writeLine, line);
 }
 
 /** Returns whether `lines` were deleted. */
@@ -31,7 +32,7 @@ export function* deleteLines(lines) {
   if (lines.length === 0) {
     return true;
   }
-  const isDeleted = yield call(deleteRecords, lines, getStorageKey);
+  const isDeleted = yield call(deleteRecords, lines.map(getStorageKey));
   if (isDeleted) {
     yield put(removeLines(lines));
   }

@@ -1,10 +1,12 @@
 import { call, put, select } from 'redux-saga/effects';
 
 import { HOUR_MS } from '../../domain/duration';
+import { selectRecounts } from '../binStatus/selectors';
 import { pruneHistory } from '../outbox/history';
 import { deleteBookings, runWithOutboxLock } from '../outbox/persistence';
 import { selectOutboxEntries } from '../outbox/selectors';
 import { openBin, openWarehouse } from '../preferences/slice';
+import { selectCurrentBinId } from '../warehouses/selectors';
 import { getBinKey } from './binCounts';
 import { deleteLines } from './persistence';
 import {
@@ -44,16 +46,23 @@ export function* handleResetFinishedLines() {
   }
 }
 
-export function* handleOpenBin({ isRecount = false } = {}) {
+export function* handleResumeBin() {
   yield call(deleteExpiredData);
-  if (isRecount) {
-    yield call(handleResetFinishedLines);
-  } else if ((yield select(selectFinishedLinesOfCurrentBin)).length > 0) {
+  if ((yield select(selectFinishedLinesOfCurrentBin)).length > 0) {
     yield put(showPrompt({ type: 'continueOrRecount' }));
   }
 }
 
-export function* handleRecount(localId) {
+export function* handleOpenBin({ binId, isRecount }) {
+  const isFlagged = (yield select(selectRecounts, binId)).length > 0;
+  if (binId === (yield select(selectCurrentBinId))) {
+    yield call(
+      isRecount || isFlagged ? handleResetFinishedLines : handleResumeBin,
+    );
+  }
+}
+
+function* replaceBookingWithRecount(localId) {
   const entries = yield select(selectOutboxEntries);
   const entry = entries.find(({ booking }) => booking.localId === localId);
   if (!entry?.canRecount) {
@@ -71,6 +80,10 @@ export function* handleRecount(localId) {
   yield put(openBin({ binId, isRecount: true }));
   yield put(activateLine(itemId));
   if (yield call(deleteLines, lines)) {
-    yield call(runWithOutboxLock, deleteBookings, [entry.booking]);
+    yield call(deleteBookings, [entry.booking]);
   }
+}
+
+export function* handleRecount(localId) {
+  yield call(runWithOutboxLock, replaceBookingWithRecount, localId);
 }

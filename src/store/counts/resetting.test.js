@@ -3,9 +3,11 @@ import {
   buildStockMovedError,
   countItem,
 } from '../../../dev/testing/counting';
-import { BIN_B07, BOLT, GLOVES } from '../../../dev/testing/fixtures';
+import { BIN_B07, BIN_B08, BOLT, GLOVES } from '../../../dev/testing/fixtures';
+import { delayWrites } from '../../../dev/testing/storageWrites';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { DAY_MS, HOUR_MS } from '../../domain/duration';
+import { bookAnyway } from '../outbox/actions';
 import { selectOutboxCount } from '../outbox/selectors';
 import { openBin } from '../preferences/slice';
 import { recountBooking, resetFinishedLines } from './actions';
@@ -79,4 +81,27 @@ test('"Recount" replaces a rejected count with an uncounted line', async () => {
 
   expect(getLineState(BOLT)).toBe('uncounted');
   expect(device.select(selectOutboxCount)).toBe(0);
+});
+
+test('"Recount" does not delete the copy that "Book anyway" is storing', async () => {
+  device.server.bookingErrors[BOLT.id] = buildStockMovedError();
+  const { localId } = await bookItem(device, BOLT, 118);
+  await device.setIsOnline(false);
+
+  device.store.dispatch(bookAnyway(localId));
+  await device.dispatch(recountBooking(localId));
+
+  expect(getLineState(BOLT)).toBe('queued');
+});
+
+test('a waiting recount does not reset a bin that was opened after it', async () => {
+  await bookItem(device, BOLT, 118);
+  delayWrites(device.services.storage.records, 100);
+  await countItem(device, GLOVES, 40);
+  await device.dispatch(openBin({ binId: BIN_B08.id, isRecount: true }));
+  await device.dispatch(openBin({ binId: BIN_B07.id }));
+
+  await device.advanceTime(1000);
+
+  expect(getLineState(BOLT)).toBe('booked');
 });

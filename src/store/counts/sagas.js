@@ -8,7 +8,7 @@ import { openBin } from '../preferences/slice';
 import { startSession } from '../session/slice';
 import { finishStartup } from '../startup/slice';
 import * as actions from './actions';
-import { handleBookBin, handleBookLine, handleTransfer } from './booking';
+import { handleBookBin, handleBookLine } from './booking';
 import {
   handleAddLine,
   handleClearCount,
@@ -23,9 +23,11 @@ import {
   handleOpenBin,
   handleRecount,
   handleResetFinishedLines,
+  handleResumeBin,
 } from './resetting';
 import { handleChosenMatch, handleScan } from './scanning';
 import { selectCurrentBinKey } from './selectors';
+import { handleTransfer } from './transferring';
 
 const EXPIRY_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -41,13 +43,14 @@ const CURRENT_BIN_HANDLERS = [
   [actions.removeLine, handleRemoveLine],
   [actions.bookLine, handleBookLine],
   [actions.bookBin, handleBookBin],
+  [actions.transferStock, handleTransfer],
   [actions.resetFinishedLines, handleResetFinishedLines],
 ];
 
 const OTHER_HANDLERS = [
-  [actions.transferStock, handleTransfer],
   [actions.recountBooking, handleRecount],
-  [[openBin, finishStartup, startSession], handleOpenBin],
+  [openBin, handleOpenBin],
+  [[finishStartup, startSession], handleResumeBin],
   [isResumeAction, deleteExpiredData],
 ];
 

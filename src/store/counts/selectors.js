@@ -7,7 +7,7 @@ import { EMPTY_BIN_COUNTS, findLine, getBinKey, listLines } from './binCounts';
 import { buildLineView } from './lineView';
 import { selectSystemQuantities } from './stockSelectors';
 
-const selectCountsByBinKey = state => state.counts.bins;
+export const selectCountsByBinKey = state => state.counts.bins;
 
 export const selectCountPrompt = state => state.counts.prompt;
 

@@ -1,5 +1,4 @@
 import { addQuantities } from '../../domain/quantity';
-import { selectBinsById } from '../catalog/selectors';
 import { selectLineView } from './selectors';
 import { selectSystemQty } from './stockSelectors';
 
@@ -10,15 +9,11 @@ import { selectSystemQty } from './stockSelectors';
  * @property {string} binId
  * @property {number} systemQty
  * @property {number} currentQty The unbooked count, or else `systemQty`.
- * @property {boolean} isCounted Whether `currentQty` is the user's count, booked or not.
+ * @property {boolean} isCounted Whether the bin's line has a count, booked or not.
  * @property {number | null} precedingCountQty The count that is booked before the transfer.
  * @property {number | null} followingCountQty The count that is booked after the transfer.
  * @property {number} newQty
  */
-
-// A bin that the ERP has just archived is no longer in the catalog. The server rejects its booking.
-export const selectBinCode = (state, binId) =>
-  selectBinsById(state).get(binId)?.code ?? binId;
 
 function selectUnchangedSide(state, binId, itemId) {
   const view = selectLineView(state, itemId, binId);
@@ -29,7 +24,7 @@ function selectUnchangedSide(state, binId, itemId) {
     binId,
     systemQty,
     currentQty,
-    isCounted: view.state !== 'failed' && view.countedQty === currentQty,
+    isCounted: view.countedQty !== null,
     precedingCountQty: unbookedQty,
     followingCountQty: null,
   };
@@ -55,7 +50,9 @@ export function selectTransferTarget(state, transfer) {
     return { ...side, newQty: addQuantities(side.currentQty, quantity) };
   }
 
-  const newQty = Math.max(side.currentQty, quantity);
+  // The device's stock lacks a booked count until the next refresh, so the line decides.
+  const { countedQty } = selectLineView(state, itemId, targetBinId);
+  const newQty = Math.max(countedQty, quantity);
   return side.precedingCountQty === null
     ? { ...side, newQty, followingCountQty: newQty }
     : { ...side, newQty, precedingCountQty: addQuantities(newQty, -quantity) };

@@ -2,11 +2,13 @@ import { call, delay, put, select, takeLatest } from 'redux-saga/effects';
 
 import { serializeError } from '../../api/ApiError';
 import { fetchItems } from '../../api/items';
-import { selectCatalogKey } from '../catalog/selectors';
+import {
+  selectCatalogKey,
+  selectNeedsServerSearch,
+} from '../catalog/selectors';
 import { addItems } from '../catalog/slice';
 import { callApi } from '../effects';
 import { selectCurrentBinId } from '../warehouses/selectors';
-import { selectNeedsServerSearch } from './selectors';
 import { failServerSearch, finishServerSearch, searchServer } from './slice';
 
 const DEBOUNCE_MS = 250;

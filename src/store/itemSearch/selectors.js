@@ -3,17 +3,12 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { buildSearchIndex, searchItems } from '../../domain/itemSearch';
 import {
   selectBinStock,
-  selectIsCatalogComplete,
   selectItemsById,
   selectScanIndex,
 } from '../catalog/selectors';
-import { selectCanCallServer } from '../session/selectors';
 import { selectCurrentBinId } from '../warehouses/selectors';
 
 export const selectServerSearch = state => state.itemSearch;
-
-export const selectNeedsServerSearch = state =>
-  selectCanCallServer(state) && !selectIsCatalogComplete(state);
 
 const selectSearchIndex = createSelector(
   [selectItemsById, selectScanIndex],

@@ -9,6 +9,8 @@ const KEY_PREFIX = 'booking/';
 // A copy with a new `localId` keeps the sequence, so one write replaces the original.
 const getStorageKey = ({ sequence }) => `${KEY_PREFIX}${sequence}`;
 
+const toBookingEntry = booking => [getStorageKey(booking), booking];
+
 /** Runs `saga` while no other saga is between reading bookings and storing its change. */
 export function* runWithOutboxLock(saga, ...parameters) {
   const lock = yield getContext('outboxLock');
@@ -16,18 +18,23 @@ export function* runWithOutboxLock(saga, ...parameters) {
 }
 
 export function* restoreBookings() {
-  const storedBookings = yield call(readRecords, KEY_PREFIX);
-  const bookings = storedBookings
-    .sort((first, second) => first.sequence - second.sequence)
-    .map(booking =>
-      booking.state === 'sending' ? { ...booking, state: 'pending' } : booking,
-    );
-  yield put(setBookings(bookings));
+  const bookings = yield call(readRecords, KEY_PREFIX);
+  yield put(
+    setBookings(
+      bookings.sort((first, second) => first.sequence - second.sequence),
+    ),
+  );
 }
 
-/** Persists `bookings`, and only then shows them. Returns whether it succeeded. */
-export function* saveBookings(bookings) {
-  const isSaved = yield call(writeRecords, bookings, getStorageKey);
+/**
+ * Persists `bookings` in one transaction with `otherEntries`, and only then shows them.
+ * Returns whether it succeeded.
+ */
+export function* saveBookings(bookings, otherEntries = []) {
+  const isSaved = yield call(writeRecords, [
+    ...bookings.map(toBookingEntry),
+    ...otherEntries,
+  ]);
   if (isSaved) {
     yield put(setBookings(bookings));
   }
@@ -36,12 +43,12 @@ export function* saveBookings(bookings) {
 
 /** Shows the outcome of a request even if it cannot be persisted: a resend returns it again. */
 export function* saveOutcomes(bookings) {
-  yield call(writeRecords, bookings, getStorageKey);
+  yield call(writeRecords, bookings.map(toBookingEntry));
   yield put(setBookings(bookings));
 }
 
 export function* deleteBookings(bookings) {
-  if (yield call(deleteRecords, bookings, getStorageKey)) {
+  if (yield call(deleteRecords, bookings.map(getStorageKey))) {
     yield put(removeBookings(bookings));
   }
 }

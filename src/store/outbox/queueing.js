@@ -3,7 +3,6 @@ import { call, select } from 'redux-saga/effects';
 
 import { MAX_BATCH_SIZE } from '../../domain/batching';
 import { UNSENT_STATUS } from '../../domain/booking';
-import { selectSession } from '../session/selectors';
 import { runWithOutboxLock, saveBookings } from './persistence';
 import { selectAllBookings } from './selectors';
 
@@ -17,9 +16,8 @@ const OPTIONAL_FIELDS = {
   stockAsOf: null,
 };
 
-/** Completes each draft to a booking of the current user. The caller holds the outbox lock. */
-export function* appendBookings(drafts) {
-  const { tenantHost, userId, displayName } = yield select(selectSession);
+/** Completes each draft to a booking. The caller holds the outbox lock. */
+export function* appendBookings(drafts, otherEntries) {
   const lastSequence = (yield select(selectAllBookings)).at(-1)?.sequence ?? 0;
   const createdAt = new Date().toISOString();
   const batchIds = Array.from(
@@ -34,15 +32,12 @@ export function* appendBookings(drafts) {
     sequence: lastSequence + 1 + index,
     localId: uuid.v4(),
     batchId: batchIds[Math.floor(index / MAX_BATCH_SIZE)],
-    tenantHost,
-    userId,
-    userName: displayName,
     createdAt,
   }));
-  return yield call(saveBookings, bookings);
+  return yield call(saveBookings, bookings, otherEntries);
 }
 
-/** Adds all of `drafts` to the outbox, or none. Returns whether it succeeded. */
-export function* queueBookings(drafts) {
-  return yield call(runWithOutboxLock, appendBookings, drafts);
+/** Stores all of `drafts` and `otherEntries`, or none. Returns whether it succeeded. */
+export function* queueBookings(drafts, otherEntries) {
+  return yield call(runWithOutboxLock, appendBookings, drafts, otherEntries);
 }

@@ -1,4 +1,4 @@
-import { call, takeEvery, takeLeading } from 'redux-saga/effects';
+import { call, put, takeEvery, takeLeading } from 'redux-saga/effects';
 
 import {
   bookAnyway,
@@ -11,9 +11,11 @@ import { handleDiscardRequest } from './discarding';
 import { runWithOutboxLock } from './persistence';
 import { handleBookAnyway, handleRetry } from './retrying';
 import { drainOutbox, endRetryWaitAfterDelay } from './sending';
-import { startRetryWait } from './slice';
+import { resetRunningTasks, startRetryWait } from './slice';
 
 export function* watchOutbox() {
+  // A restart of the app or of this saga has ended all earlier tasks.
+  yield put(resetRunningTasks());
   yield takeEvery(retryBookings, runWithOutboxLock, handleRetry);
   yield takeEvery(bookAnyway, runWithOutboxLock, handleBookAnyway);
   yield takeEvery(correctCount, runWithOutboxLock, handleCorrection);

@@ -33,6 +33,16 @@ const slice = createSlice({
         ({ sequence }) => !sequences.has(sequence),
       );
     },
+    /** Resets what only a running saga can end: a request, a retry timer and a discard prompt. */
+    resetRunningTasks(state) {
+      state.bookings = original(state).bookings.map(booking =>
+        booking.state === 'sending'
+          ? { ...booking, state: 'pending' }
+          : booking,
+      );
+      state.retryTimes = {};
+      state.discardPrompt = null;
+    },
     startRetryWait(state, { payload: { localIds, retryTime } }) {
       for (const localId of localIds) {
         state.retryTimes[localId] = retryTime;
@@ -75,6 +85,7 @@ const slice = createSlice({
 export const {
   setBookings,
   removeBookings,
+  resetRunningTasks,
   startRetryWait,
   endRetryWait,
   setDiscardPrompt,
