@@ -52,7 +52,7 @@ module.exports = {
   },
   overrides: [
     { files: ['*.jsx', '*.mjs'], parser: '@babel/eslint-parser' },
-    { files: ['*.mjs'], env: { node: true } },
+    { files: ['*.mjs', 'bench/**'], env: { node: true } },
     { files: ['*.test.*', 'dev/testing/**'], env: { jest: true } },
     { files: ['dev/preview/**'], env: { browser: true } },
     restrictImports(['src/**'], [NO_DEV_IMPORT, NO_ADAPTER_IMPORT]),
