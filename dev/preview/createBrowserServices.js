@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createStorage } from '../../src/services/createStorage';
 import { WebSocketPushService } from '../../src/services/WebSocketPushService';
 import { createFakeSecureStorage } from '../services/createFakeSecureStorage';
 import { FakeCamera } from '../services/FakeCamera';
@@ -30,10 +31,7 @@ export function createBrowserServices({ serverUrl }) {
   notifications.isPermitted = query.get('notifications') !== 'denied';
 
   return {
-    storage: {
-      records: createAsyncStorage('records'),
-      cache: createAsyncStorage('cache'),
-    },
+    storage: createStorage(),
     secureStorage: createFakeSecureStorage(createAsyncStorage('keychain')),
     network,
     camera: new FakeCamera(query.get('camera') ?? 'granted'),

@@ -1,3 +1,5 @@
+import { createFieldCheck } from './client';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['BinStatuses']>} */
@@ -5,6 +7,7 @@ export function fetchBinStatuses(client, warehouseId, since) {
   return client.sendRequest({
     url: `/warehouses/${encodeURIComponent(warehouseId)}/bin-statuses`,
     params: { since },
+    isExpectedBody: createFieldCheck('summaries'),
   });
 }
 

@@ -1,5 +1,3 @@
-import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
-
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 function buildRequestLine(booking) {
@@ -19,6 +17,15 @@ function buildRequestLine(booking) {
   };
 }
 
+function hasResultForEach(bookings, { results }) {
+  return (
+    Array.isArray(results) &&
+    bookings.every(({ localId }) =>
+      results.some(result => result.localId === localId),
+    )
+  );
+}
+
 /** @returns {Promise<Map<string, Schemas['BookingResult']>>} One result per booking, by `localId`. */
 export async function postBookings(client, { bookings, deviceId, token }) {
   const { batchId, localId } = bookings[0];
@@ -28,23 +35,15 @@ export async function postBookings(client, { bookings, deviceId, token }) {
     token,
     headers: { 'Idempotency-Key': bookings.length === 1 ? localId : batchId },
     data: { batchId, deviceId, lines: bookings.map(buildRequestLine) },
+    isExpectedBody: body => hasResultForEach(bookings, body),
   });
-
-  const resultsByLocalId = new Map(
-    Array.isArray(results)
-      ? results.map(result => [result.localId, result])
-      : [],
-  );
-  if (!bookings.every(booking => resultsByLocalId.has(booking.localId))) {
-    throw new ApiError({
-      code: NETWORK_ERROR_CODE,
-      message: `The response lacks results for batch ${batchId}.`,
-    });
-  }
-  return resultsByLocalId;
+  return new Map(results.map(result => [result.localId, result]));
 }
 
 /** @returns {Promise<Schemas['BookingResult']>} */
 export function fetchBookingResult(client, localId) {
-  return client.sendRequest({ url: `/bookings/${localId}` });
+  return client.sendRequest({
+    url: `/bookings/${localId}`,
+    isExpectedBody: result => result.localId === localId,
+  });
 }

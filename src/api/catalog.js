@@ -1,3 +1,5 @@
+import { createFieldCheck } from './client';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
@@ -8,5 +10,6 @@ export function fetchCatalogPage(client, { warehouseId, cursor }) {
   return client.sendRequest({
     url: `/warehouses/${encodeURIComponent(warehouseId)}/catalog`,
     params: { cursor },
+    isExpectedBody: createFieldCheck('deletedItemIds'),
   });
 }

@@ -9,11 +9,16 @@ function createNetworkError(message) {
   return new ApiError({ code: NETWORK_ERROR_CODE, message });
 }
 
-function readResponseBody({ status, data }) {
-  if (status === 204) {
+/** Returns an `isExpectedBody` predicate for an object that has `fieldName`. */
+export function createFieldCheck(fieldName) {
+  return body => body[fieldName] !== undefined;
+}
+
+function readResponseBody({ status, data }, isExpectedBody) {
+  if (status === 204 && !isExpectedBody) {
     return null;
   }
-  if (status < 300 && typeof data === 'object' && data !== null) {
+  if (status < 300 && data && isExpectedBody?.(data)) {
     return data;
   }
   if (status >= 400 && typeof data?.code === 'string') {
@@ -25,7 +30,8 @@ function readResponseBody({ status, data }) {
 
 /**
  * Creates a client whose `sendRequest(axiosConfig)` resolves to the response body
- * or rejects with an `ApiError`.
+ * or rejects with an `ApiError`. A successful response must pass `axiosConfig.isExpectedBody`,
+ * or be a 204 if there is none, because a captive portal can respond with JSON of its own.
  */
 export function createApiClient({
   serverUrl,
@@ -43,7 +49,12 @@ export function createApiClient({
     throw createNetworkError(error.message);
   });
 
-  async function sendRequest({ token = getToken(), headers, ...request }) {
+  async function sendRequest({
+    token = getToken(),
+    headers,
+    isExpectedBody,
+    ...request
+  }) {
     // On Android, axios's own timeout can cover only the connection attempt.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -56,7 +67,7 @@ export function createApiClient({
       if (response.data?.code === 'session_expired' && token === getToken()) {
         onTokenRejected();
       }
-      return readResponseBody(response);
+      return readResponseBody(response, isExpectedBody);
     } finally {
       clearTimeout(timer);
     }

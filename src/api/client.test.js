@@ -18,7 +18,11 @@ function sendRequest(handler, options) {
     getToken: () => 'current-token',
     onTokenRejected,
   })
-    .sendRequest({ url: '/example', ...options })
+    .sendRequest({
+      url: '/example',
+      isExpectedBody: body => typeof body === 'object',
+      ...options,
+    })
     .catch(error => error);
   return { outcome, onTokenRejected };
 }
@@ -43,7 +47,21 @@ test('sends no Authorization header for a null token', async () => {
 });
 
 test('a 204 resolves to null', async () => {
-  expect(await sendRequest(() => ({ status: 204 })).outcome).toBeNull();
+  const { outcome } = sendRequest(() => ({ status: 204 }), {
+    isExpectedBody: undefined,
+  });
+
+  expect(await outcome).toBeNull();
+});
+
+test.each([
+  ['JSON instead of a list', { body: { captive: true } }, Array.isArray],
+  ['JSON instead of a 204', { body: { captive: true } }, undefined],
+  ['a 204 instead of a list', { status: 204 }, Array.isArray],
+])('%s is a network error', async (_name, response, isExpectedBody) => {
+  const { outcome } = sendRequest(() => response, { isExpectedBody });
+
+  expect(await outcome).toMatchObject(NETWORK_ERROR);
 });
 
 test("an error has the server's code, message and status", async () => {

@@ -1,3 +1,5 @@
+import { createFieldCheck } from './client';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 function getCountUrl(warehouseId) {
@@ -6,7 +8,10 @@ function getCountUrl(warehouseId) {
 
 /** @returns {Promise<Schemas['CountProgress']>} */
 export function fetchCountProgress(client, warehouseId) {
-  return client.sendRequest({ url: getCountUrl(warehouseId) });
+  return client.sendRequest({
+    url: getCountUrl(warehouseId),
+    isExpectedBody: createFieldCheck('aisles'),
+  });
 }
 
 export function postCount(client, warehouseId) {
@@ -18,6 +23,7 @@ export function fetchDifferencePage(client, warehouseId, { offset, limit }) {
   return client.sendRequest({
     url: `${getCountUrl(warehouseId)}/differences`,
     params: { offset, limit },
+    isExpectedBody: createFieldCheck('lines'),
   });
 }
 
@@ -39,5 +45,6 @@ export function postReport(client, warehouseId, reportFormat) {
     method: 'POST',
     url: `${getCountUrl(warehouseId)}/report`,
     data: reportFormat,
+    isExpectedBody: createFieldCheck('recipient'),
   });
 }

@@ -2,5 +2,9 @@
 
 /** @returns {Promise<Schemas['ItemSearchResult'][]>} */
 export function fetchItems(client, { query, binId }) {
-  return client.sendRequest({ url: '/items', params: { q: query, binId } });
+  return client.sendRequest({
+    url: '/items',
+    params: { q: query, binId },
+    isExpectedBody: Array.isArray,
+  });
 }

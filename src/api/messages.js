@@ -1,8 +1,14 @@
+import { createFieldCheck } from './client';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['Message'][]>} */
 export function fetchMessages(client, warehouseId) {
-  return client.sendRequest({ url: '/messages', params: { warehouseId } });
+  return client.sendRequest({
+    url: '/messages',
+    params: { warehouseId },
+    isExpectedBody: Array.isArray,
+  });
 }
 
 /**
@@ -14,5 +20,6 @@ export function postMessage(client, message) {
     method: 'POST',
     url: '/messages',
     data: message,
+    isExpectedBody: createFieldCheck('recipientCount'),
   });
 }

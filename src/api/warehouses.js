@@ -2,5 +2,8 @@
 
 /** @returns {Promise<Schemas['Warehouse'][]>} */
 export function fetchWarehouses(client) {
-  return client.sendRequest({ url: '/warehouses' });
+  return client.sendRequest({
+    url: '/warehouses',
+    isExpectedBody: Array.isArray,
+  });
 }

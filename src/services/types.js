@@ -5,6 +5,7 @@
  * @typedef {object} Services
  * @property {{records: KeyValueStorage, cache: KeyValueStorage}} storage
  *   Two databases. `records` holds what users created; `cache` can be downloaded again.
+ *   Each runs its calls in order.
  * @property {SecureStorage} secureStorage
  * @property {Network} network
  * @property {Camera} camera

@@ -1,6 +1,7 @@
 import notifee, { AndroidImportance } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { createOperationQueue } from '../createOperationQueue';
 import { displayNotification } from './displayNotification';
 
 export const SERVICE_NOTIFICATION_ID = 'foreground-service';
@@ -32,13 +33,8 @@ async function startService({ title, body, channelName }) {
 
 /** The Android service that keeps the process, its timers and its socket running in the background. */
 export function createForegroundService() {
-  let lastOperation = Promise.resolve();
-
   // A start makes two native calls. A stop between them would leave the service running.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createOperationQueue();
 
   // The service runs until this promise settles or stopForegroundService is called.
   notifee.registerForegroundService(() => new Promise(() => {}));

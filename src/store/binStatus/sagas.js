@@ -2,13 +2,19 @@ import { fork } from 'redux-saga/effects';
 
 import { selectCatalogKey } from '../catalog/selectors';
 import { selectOwnerKey } from '../session/selectors';
-import { watchSelector } from '../watchSelector';
+import { watchSelector } from '../watchers';
 import { syncConfirmations } from './confirmationSagas';
 import { watchPresence } from './presenceSagas';
+import { clearStatuses, setUnsentConfirmations } from './slice';
 import { syncStatuses } from './statusSagas';
 
 export function* watchBinStatus() {
   yield fork(watchPresence);
-  yield fork(watchSelector, selectCatalogKey, syncStatuses);
-  yield fork(watchSelector, selectOwnerKey, syncConfirmations);
+  yield fork(watchSelector, selectCatalogKey, syncStatuses, clearStatuses());
+  yield fork(
+    watchSelector,
+    selectOwnerKey,
+    syncConfirmations,
+    setUnsentConfirmations([]),
+  );
 }

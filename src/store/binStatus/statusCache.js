@@ -17,7 +17,7 @@ const getCacheKey = catalogKey => `binStatuses/${catalogKey}`;
 
 export function* restoreStatuses(catalogKey) {
   const cachedValue = yield call(readCachedValue, getCacheKey(catalogKey));
-  if (cachedValue !== null) {
+  if (Array.isArray(cachedValue?.summaryRows)) {
     const { summaryRows, ...fields } = cachedValue;
     const summaries = summaryRows.map(row =>
       Object.fromEntries(SUMMARY_FIELDS.map((key, index) => [key, row[index]])),

@@ -1,16 +1,4 @@
-import { buffers } from 'redux-saga';
-import {
-  actionChannel,
-  call,
-  delay,
-  fork,
-  put,
-  race,
-  select,
-  take,
-  takeEvery,
-  throttle,
-} from 'redux-saga/effects';
+import { call, put, select, takeEvery, throttle } from 'redux-saga/effects';
 
 import { fetchBinStatuses } from '../../api/binStatuses';
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
@@ -22,13 +10,9 @@ import { matchPushEvent } from '../push/actions';
 import { selectCanCallServer } from '../session/selectors';
 import { startSession } from '../session/slice';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
+import { runPeriodically } from '../watchers';
 import { selectBinStatusState } from './selectors';
-import {
-  clearStatuses,
-  patchStatuses,
-  refreshBinStatuses,
-  setStatuses,
-} from './slice';
+import { patchStatuses, refreshBinStatuses, setStatuses } from './slice';
 import { cacheStatuses, restoreStatuses } from './statusCache';
 
 // No event reports that the ERP changed a bin's stock, or that a count is now over 7 days old.
@@ -63,18 +47,6 @@ function* loadStatuses() {
   }
 }
 
-function* pollStatuses(lock) {
-  const refreshes = yield actionChannel(REFRESH_ACTIONS, buffers.sliding(1));
-  try {
-    while (true) {
-      const delayMs = yield call(runWithLock, lock, loadStatuses);
-      yield race([take(refreshes), delay(delayMs)]);
-    }
-  } finally {
-    refreshes.close();
-  }
-}
-
 function* applyStatusEvent({ payload: { statuses } }) {
   const { asOf } = yield select(selectBinStatusState);
   if (asOf === null || !isEarlier(statuses.asOf, asOf)) {
@@ -86,7 +58,6 @@ function* applyStatusEvent({ payload: { statuses } }) {
 export function* syncStatuses(catalogKey) {
   // An event waits for a running request, whose older response would otherwise overwrite it.
   const lock = createLock();
-  yield put(clearStatuses());
   yield call(restoreStatuses, catalogKey);
   yield throttle(
     CACHE_INTERVAL_MS,
@@ -96,5 +67,9 @@ export function* syncStatuses(catalogKey) {
   );
   yield takeEvery([setIsOnline, setIsForeground], cacheStatuses, catalogKey);
   yield takeEvery(isStatusEvent, runWithLock, lock, applyStatusEvent);
-  yield fork(pollStatuses, lock);
+  yield call(
+    runPeriodically,
+    () => runWithLock(lock, loadStatuses),
+    REFRESH_ACTIONS,
+  );
 }

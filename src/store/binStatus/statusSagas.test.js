@@ -15,6 +15,7 @@ import {
 } from '../../../dev/testing/routes/stocktakes';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
+import { selectCatalogKey } from '../catalog/selectors';
 import { selectCountPrompt, selectLineView } from '../counts/selectors';
 import { openBin, openWarehouse } from '../preferences/slice';
 import {
@@ -177,4 +178,15 @@ test('a queued recount clears the flag on this device', async () => {
   await bookItem(device, BOLT, 120);
 
   expect(device.select(selectRecounts, BIN_B07.id)).toEqual([]);
+});
+
+test('damaged cached statuses are loaded again', async () => {
+  const device = await startDevice();
+  await publishStatus(device, { recounts: [buildRecount()] });
+  const cacheKey = `binStatuses/${device.select(selectCatalogKey)}`;
+  await device.services.storage.cache.setItem(cacheKey, '{}');
+
+  await device.startApp();
+
+  expect(device.select(selectRecounts, BIN_B07.id)).toHaveLength(1);
 });

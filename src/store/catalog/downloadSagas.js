@@ -1,13 +1,4 @@
-import { buffers } from 'redux-saga';
-import {
-  actionChannel,
-  call,
-  delay,
-  put,
-  race,
-  select,
-  take,
-} from 'redux-saga/effects';
+import { call, delay, put, select } from 'redux-saga/effects';
 
 import { serializeError } from '../../api/ApiError';
 import { fetchCatalogPage } from '../../api/catalog';
@@ -18,6 +9,7 @@ import { matchPushEvent } from '../push/actions';
 import { selectCanCallServer } from '../session/selectors';
 import { startSession } from '../session/slice';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
+import { runPeriodically } from '../watchers';
 import {
   selectCatalogUpdatedAt,
   selectCheckpoint,
@@ -106,23 +98,20 @@ function* runDownload() {
   }
 }
 
-export function* watchDownloads() {
-  const triggers = yield actionChannel(
-    [refreshCatalog, startSession, isResumeAction, matchPushEvent('connected')],
-    buffers.sliding(1),
-  );
-  try {
-    while (true) {
-      if (yield select(selectCanCallServer)) {
-        yield call(runDownload);
-      }
-      const isComplete = yield select(selectIsCatalogComplete);
-      yield race([
-        take(triggers),
-        delay(isComplete ? REFRESH_INTERVAL_MS : RETRY_INTERVAL_MS),
-      ]);
-    }
-  } finally {
-    triggers.close();
+/** Returns the time until the next download. */
+function* pollCatalog() {
+  if (yield select(selectCanCallServer)) {
+    yield call(runDownload);
   }
+  const isComplete = yield select(selectIsCatalogComplete);
+  return isComplete ? REFRESH_INTERVAL_MS : RETRY_INTERVAL_MS;
+}
+
+export function* watchDownloads() {
+  yield call(runPeriodically, pollCatalog, [
+    refreshCatalog,
+    startSession,
+    isResumeAction,
+    matchPushEvent('connected'),
+  ]);
 }

@@ -188,3 +188,15 @@ test('only the three warehouses that were opened last stay cached', async () => 
   );
   expect(new Set(cachedIds)).toEqual(new Set(['a', 'c', 'd']));
 });
+
+test('an old catalog of 1,000 values is removed', async () => {
+  const device = await startDevice();
+  const { entries } = device.services.storage.cache;
+  for (let index = 0; index < 1000; index++) {
+    entries.set(`catalog/old/${index}`, '{}');
+  }
+
+  await device.startApp();
+
+  expect(entries.has('catalog/old/999')).toBe(false);
+});

@@ -1,20 +1,28 @@
-import { call, put, select, take } from 'redux-saga/effects';
+import { call, put, select } from 'redux-saga/effects';
 
 import { fetchItems } from '../../api/items';
 import { matchScan } from '../../domain/scanMatching';
-import { callApi } from '../effects';
+import { callApi, waitForState } from '../effects';
 import {
+  selectCatalogKey,
   selectIsCatalogRestored,
   selectNeedsServerSearch,
   selectScanIndex,
 } from './selectors';
-import { addItems, resetCatalog, restoreCatalog } from './slice';
+import { addItems } from './slice';
 
 const selectMatch = (state, code) => matchScan(selectScanIndex(state), code);
 
+const selectIsCacheIdle = state =>
+  selectIsCatalogRestored(state) || selectCatalogKey(state) === null;
+
 function* addMatchingItems(code) {
+  const catalogKey = yield select(selectCatalogKey);
   try {
-    yield put(addItems(yield call(callApi, fetchItems, { query: code })));
+    const items = yield call(callApi, fetchItems, { query: code });
+    if (catalogKey === (yield select(selectCatalogKey))) {
+      yield put(addItems(items));
+    }
   } catch {
     // The code stays unknown, as it would offline.
   }
@@ -22,9 +30,7 @@ function* addMatchingItems(code) {
 
 /** Returns the result of `matchScan`. It waits only if the device's copy may lack the item. */
 export function* resolveScan(code) {
-  if (!(yield select(selectIsCatalogRestored))) {
-    yield take([restoreCatalog, resetCatalog]);
-  }
+  yield call(waitForState, selectIsCacheIdle);
   const match = yield select(selectMatch, code);
   if (match.type !== 'unknown' || !(yield select(selectNeedsServerSearch))) {
     return match;

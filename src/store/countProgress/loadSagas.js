@@ -1,13 +1,8 @@
-import { buffers } from 'redux-saga';
 import {
-  actionChannel,
   all,
   call,
-  delay,
   put,
-  race,
   select,
-  take,
   takeLeading,
   throttle,
 } from 'redux-saga/effects';
@@ -21,6 +16,7 @@ import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
 import { callApi } from '../effects';
 import { createLock, runWithLock } from '../lock';
 import { matchPushEvent } from '../push/actions';
+import { runPeriodically } from '../watchers';
 import { selectDifferences } from './selectors';
 import {
   finishProgressLoad,
@@ -92,13 +88,9 @@ export function* syncProgress(warehouseId) {
     PROGRESS_EVENTS.map(matchPushEvent),
     requestRefresh,
   );
-  const refreshes = yield actionChannel(refreshProgress, buffers.sliding(1));
-  try {
-    while (true) {
-      yield call(loadInOrder, fetchShownData);
-      yield race([take(refreshes), delay(POLL_INTERVAL_MS)]);
-    }
-  } finally {
-    refreshes.close();
+  function* pollProgress() {
+    yield call(loadInOrder, fetchShownData);
+    return POLL_INTERVAL_MS;
   }
+  yield call(runPeriodically, pollProgress, refreshProgress);
 }

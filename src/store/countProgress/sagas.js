@@ -1,10 +1,10 @@
-import { call, fork, put } from 'redux-saga/effects';
+import { call, fork } from 'redux-saga/effects';
 
 import { selectCatalogKey } from '../catalog/selectors';
 import { selectIsForeground } from '../device/selectors';
 import { selectCanCallServer } from '../session/selectors';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
-import { watchSelector } from '../watchSelector';
+import { watchSelector } from '../watchers';
 import { watchCommands } from './commandSagas';
 import { syncProgress } from './loadSagas';
 import { selectIsProgressOpen } from './selectors';
@@ -19,11 +19,15 @@ function selectWatchedWarehouseId(state) {
 }
 
 function* watchWarehouseProgress() {
-  yield put(clearProgress());
   yield fork(watchCommands);
   yield fork(watchSelector, selectWatchedWarehouseId, syncProgress);
 }
 
 export function* watchCountProgress() {
-  yield call(watchSelector, selectCatalogKey, watchWarehouseProgress);
+  yield call(
+    watchSelector,
+    selectCatalogKey,
+    watchWarehouseProgress,
+    clearProgress(),
+  );
 }

@@ -22,6 +22,7 @@ import { startDevice } from '../../../dev/testing/TestDevice';
 import { addItems } from '../catalog/slice';
 import { selectToast } from '../feedback/selectors';
 import { openBin } from '../preferences/slice';
+import { selectSession } from '../session/selectors';
 import { signOut } from '../session/slice';
 import { selectCurrentBinId } from '../warehouses/selectors';
 import { bookBin, bookLine, scanCode, setCount } from './actions';
@@ -116,17 +117,27 @@ test("the bin's summary separates booked from unbooked lines", async () => {
   });
 });
 
-test("a line is not booked before its bin's stock has loaded", async () => {
-  const server = new FakeServer();
-  splitCatalog(server);
-  server.setError(STOCK_ROUTE, 503, 'erp_unavailable');
-  device = await startDevice({ server });
-  await device.dispatch(scanCode(BOLT_BARCODE));
+describe("a line that is counted before its bin's stock has loaded", () => {
+  beforeEach(async () => {
+    const server = new FakeServer();
+    splitCatalog(server);
+    server.setError(STOCK_ROUTE, 503, 'erp_unavailable');
+    device = await startDevice({ server });
+    await device.dispatch(scanCode(BOLT_BARCODE));
+  });
 
-  await device.dispatch(bookLine(BOLT.id));
+  test('is not booked yet', async () => {
+    await device.dispatch(bookLine(BOLT.id));
 
-  expect(device.select(selectLineView, BOLT.id).state).toBe('counted');
-  expect(device.select(selectToast).textKey).toBe('stockTake.stockUnknown');
+    expect(device.select(selectLineView, BOLT.id).state).toBe('counted');
+    expect(device.select(selectToast).textKey).toBe('stockTake.stockUnknown');
+  });
+
+  test('has the time of the sign-in as its stockAsOf', () => {
+    expect(device.select(selectLineView, BOLT.id).stockAsOf).toBe(
+      device.select(selectSession).signedInAt,
+    );
+  });
 });
 
 describe('while a bulk booking is being stored', () => {

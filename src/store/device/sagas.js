@@ -1,24 +1,17 @@
-import { buffers, eventChannel } from 'redux-saga';
-import { put, select, take } from 'redux-saga/effects';
+import { call, put, select } from 'redux-saga/effects';
 
 import { getServices } from '../effects';
+import { watchEvents } from '../watchers';
 import { selectIsOnline } from './selectors';
 import { setIsOnline } from './slice';
 
+function* handleNetworkStatus(isOnline) {
+  if (isOnline !== (yield select(selectIsOnline))) {
+    yield put(setIsOnline(isOnline));
+  }
+}
+
 export function* watchNetwork() {
   const { network } = yield getServices();
-  const statuses = eventChannel(
-    emit => network.subscribe(emit),
-    buffers.expanding(),
-  );
-  try {
-    while (true) {
-      const isOnline = yield take(statuses);
-      if (isOnline !== (yield select(selectIsOnline))) {
-        yield put(setIsOnline(isOnline));
-      }
-    }
-  } finally {
-    statuses.close();
-  }
+  yield call(watchEvents, emit => network.subscribe(emit), handleNetworkStatus);
 }

@@ -9,19 +9,17 @@ import {
 import { addItems } from '../catalog/slice';
 import { callApi } from '../effects';
 import { selectCurrentBinId } from '../warehouses/selectors';
+import { watchSelector } from '../watchers';
 import { failServerSearch, finishServerSearch, searchServer } from './slice';
 
 const DEBOUNCE_MS = 250;
 
 // The items join the offline copy, so that one search ranks them and a line can refer to them.
 function* addMatchingItems(query) {
-  const catalogKey = yield select(selectCatalogKey);
   const binId = yield select(selectCurrentBinId);
   yield delay(DEBOUNCE_MS);
   const items = yield call(callApi, fetchItems, { query, binId });
-  if (catalogKey === (yield select(selectCatalogKey))) {
-    yield put(addItems(items));
-  }
+  yield put(addItems(items));
 }
 
 function* handleServerSearch({ payload: query }) {
@@ -35,6 +33,15 @@ function* handleServerSearch({ payload: query }) {
   }
 }
 
-export function* watchItemSearch() {
+function* watchSearches() {
   yield takeLatest(searchServer, handleServerSearch);
+}
+
+export function* watchItemSearch() {
+  yield call(
+    watchSelector,
+    selectCatalogKey,
+    watchSearches,
+    finishServerSearch(),
+  );
 }

@@ -8,7 +8,7 @@ import { callApi } from '../effects';
 import { showToast } from '../feedback/slice';
 import { selectOwnerKey } from '../session/selectors';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
-import { watchSelector } from '../watchSelector';
+import { watchSelector } from '../watchers';
 import { clearDraft, failSend, finishSend, sendDraft } from './draftSlice';
 import { receiveMessages } from './inboxSagas';
 import { selectDraft, selectDraftWarehouse } from './selectors';
@@ -42,11 +42,10 @@ function* postDraft() {
   }
 }
 
-function* startUserDraft() {
-  yield put(clearDraft());
+function* watchSends() {
   yield takeLeading(sendDraft, postDraft);
 }
 
 export function* watchDraft() {
-  yield call(watchSelector, selectOwnerKey, startUserDraft);
+  yield call(watchSelector, selectOwnerKey, watchSends, clearDraft());
 }

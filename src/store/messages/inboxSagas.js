@@ -3,17 +3,13 @@ import { call, put, select, takeEvery, takeLatest } from 'redux-saga/effects';
 
 import { serializeError } from '../../api/ApiError';
 import { fetchMessages } from '../../api/messages';
+import { getOwnerKey } from '../../domain/owner';
 import { callApi } from '../effects';
 import { matchPushEvent } from '../push/actions';
-import {
-  selectCanCallServer,
-  selectOwnerKey,
-  selectSession,
-  selectToken,
-} from '../session/selectors';
+import { selectCanCallServer, selectSession } from '../session/selectors';
 import { selectIsStartupFinished } from '../startup/selectors';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
-import { watchSelector } from '../watchSelector';
+import { watchSelector } from '../watchers';
 import {
   addMessages,
   clearInbox,
@@ -33,15 +29,17 @@ const STORED_CHANGES = [
   markMessagesAnnounced,
 ];
 
-// The token is an input so that a sign-in after an expired session opens the inbox again.
+// A sign-in after an expired session gives a new result, and so opens the inbox again.
 const selectInboxSource = createSelector(
-  selectOwnerKey,
+  selectSession,
   selectCurrentWarehouseId,
-  selectToken,
-  (ownerKey, warehouseId) => ({
-    warehouseId,
-    storageKey: `messages/${ownerKey}/${warehouseId}`,
-  }),
+  (session, warehouseId) =>
+    warehouseId === null
+      ? null
+      : {
+          warehouseId,
+          storageKey: `messages/${getOwnerKey(session)}/${warehouseId}`,
+        },
 );
 
 /** Adds the server's `messages` to the inbox. The user's own are neither unread nor announced. */
@@ -87,10 +85,6 @@ function* syncInbox({ warehouseId, storageKey }) {
   // After a sign-in or a change of warehouse, the first load is history. After a restart, it holds
   // the messages that were missed while the app was closed.
   const isFirstLoadSilent = yield select(selectIsStartupFinished);
-  yield put(clearInbox());
-  if (warehouseId === null) {
-    return;
-  }
   yield put(addMessages(yield call(readStoredMessages, storageKey)));
   yield takeEvery(STORED_CHANGES, storeMessages, storageKey);
   yield takeLatest(
@@ -105,5 +99,5 @@ function* syncInbox({ warehouseId, storageKey }) {
 }
 
 export function* watchInbox() {
-  yield call(watchSelector, selectInboxSource, syncInbox);
+  yield call(watchSelector, selectInboxSource, syncInbox, clearInbox());
 }

@@ -78,3 +78,14 @@ test('the prompt warns if the server does not confirm a sent booking', async () 
     mayBeBooked: true,
   });
 });
+
+test("a captive portal's JSON does not mark a booking as booked", async () => {
+  device.server.setError('POST /bookings', 503, 'erp_unavailable');
+  device.server.setHandler('GET /bookings/:id', () => ({
+    body: { captive: true },
+  }));
+
+  await bookAndRequestDiscard();
+
+  expect(getLastBooking(device).state).toBe('pending');
+});

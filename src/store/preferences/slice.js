@@ -1,6 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { startSession } from '../session/slice';
+import { resumeSession, startSession } from '../session/slice';
+
+// Ids are unique only within a tenant.
+function switchTenant(state, session) {
+  if (session && session.tenantHost !== state.lastTenantHost) {
+    state.lastTenantHost = session.tenantHost;
+    state.lastWarehouseId = null;
+    state.lastBinId = null;
+  }
+}
 
 const slice = createSlice({
   name: 'preferences',
@@ -31,14 +40,13 @@ const slice = createSlice({
     },
   },
   extraReducers: builder => {
-    // Ids are unique only within a tenant.
-    builder.addCase(startSession, (state, { payload: { session } }) => {
-      if (session.tenantHost !== state.lastTenantHost) {
-        state.lastTenantHost = session.tenantHost;
-        state.lastWarehouseId = null;
-        state.lastBinId = null;
-      }
-    });
+    builder
+      .addCase(startSession, (state, { payload }) =>
+        switchTenant(state, payload.session),
+      )
+      .addCase(resumeSession, (state, { payload }) =>
+        switchTenant(state, payload),
+      );
   },
 });
 

@@ -1,4 +1,3 @@
-import { buffers, eventChannel } from 'redux-saga';
 import { call, delay, fork, put, take, takeEvery } from 'redux-saga/effects';
 
 import { putDevice } from '../../api/devices';
@@ -8,7 +7,7 @@ import { setIsForeground } from '../device/slice';
 import { callApi, getServices } from '../effects';
 import { expireSession } from '../session/slice';
 import { refreshWarehouses } from '../warehouses/slice';
-import { watchSelector } from '../watchSelector';
+import { watchEvents, watchSelector } from '../watchers';
 import { matchPushEvent, receivePushEvent } from './actions';
 import { selectSubscription } from './selectors';
 
@@ -47,19 +46,8 @@ function* maintainSubscription({ token, warehouseId }) {
   }
 }
 
-function* dispatchPushEvents() {
-  const { push } = yield getServices();
-  const events = eventChannel(
-    emit => push.onMessage(emit),
-    buffers.expanding(),
-  );
-  try {
-    while (true) {
-      yield put(receivePushEvent(yield take(events)));
-    }
-  } finally {
-    events.close();
-  }
+function* dispatchPushEvent(event) {
+  yield put(receivePushEvent(event));
 }
 
 function* handleSessionExpired() {
@@ -71,8 +59,9 @@ function* handlePermissionDenied() {
 }
 
 export function* watchPush() {
+  const { push } = yield getServices();
   yield takeEvery(matchPushEvent('sessionExpired'), handleSessionExpired);
   yield takeEvery(matchPushEvent('permissionDenied'), handlePermissionDenied);
-  yield fork(dispatchPushEvents);
+  yield fork(watchEvents, emit => push.onMessage(emit), dispatchPushEvent);
   yield fork(watchSelector, selectOnlineSubscription, maintainSubscription);
 }

@@ -1,13 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectIsSessionExpired, selectToken } from '../session/selectors';
+import { selectIsSessionExpired, selectSession } from '../session/selectors';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
 
 /** Returns `{token, warehouseId}` while the user is signed in at a warehouse, otherwise null. */
 export const selectSubscription = createSelector(
-  selectToken,
+  // As an input, each token would stay in the cache. A session object is held weakly.
+  selectSession,
   selectCurrentWarehouseId,
   selectIsSessionExpired,
-  (token, warehouseId, isExpired) =>
-    warehouseId === null || isExpired ? null : { token, warehouseId },
+  (session, warehouseId, isExpired) =>
+    warehouseId === null || isExpired
+      ? null
+      : { token: session.token, warehouseId },
 );

@@ -1,4 +1,11 @@
-import { call, put, select, takeEvery, takeLatest } from 'redux-saga/effects';
+import {
+  call,
+  fork,
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
 
 import { serializeError } from '../../api/ApiError';
 import { fetchWarehouses } from '../../api/warehouses';
@@ -7,6 +14,7 @@ import { callApi } from '../effects';
 import { selectCanCallServer, selectOwnerKey } from '../session/selectors';
 import { startSession } from '../session/slice';
 import { finishStartup } from '../startup/slice';
+import { watchSelector } from '../watchers';
 import { selectWarehouses } from './selectors';
 import {
   failWarehouseRefresh,
@@ -32,12 +40,8 @@ function* saveWarehouses() {
 }
 
 function* loadWarehouses() {
-  const ownerKey = yield select(selectOwnerKey);
   try {
-    const warehouses = yield call(callApi, fetchWarehouses);
-    if (ownerKey === (yield select(selectOwnerKey))) {
-      yield put(setWarehouses(warehouses));
-    }
+    yield put(setWarehouses(yield call(callApi, fetchWarehouses)));
   } catch (error) {
     yield put(failWarehouseRefresh(serializeError(error)));
   }
@@ -49,8 +53,12 @@ function* refreshAfterStartup() {
   }
 }
 
-export function* watchWarehouses() {
+function* watchRefreshes() {
   yield takeLatest(refreshWarehouses, loadWarehouses);
+}
+
+export function* watchWarehouses() {
+  yield fork(watchSelector, selectOwnerKey, watchRefreshes);
   yield takeEvery([startSession, setWarehouses], saveWarehouses);
   yield takeEvery(finishStartup, refreshAfterStartup);
 }
