@@ -13,9 +13,15 @@ export function Banner({
   trailing,
   isInline = false,
   onPress,
+  style,
 }) {
   const backgroundColor = getContainerColor(useColors(), tone);
-  const style = [styles.banner, isInline && styles.inline, { backgroundColor }];
+  const bannerStyle = [
+    styles.banner,
+    isInline && styles.inline,
+    { backgroundColor },
+    style,
+  ];
   const content = (
     <>
       <Icon name={icon} size={20} color={tone} />
@@ -27,12 +33,12 @@ export function Banner({
   );
 
   return onPress ? (
-    <Touchable aria-live="polite" onPress={onPress} style={style}>
+    <Touchable aria-live="polite" onPress={onPress} style={bannerStyle}>
       {content}
       <Icon name="chevron-right" size={20} color={tone} />
     </Touchable>
   ) : (
-    <View role="alert" aria-live="polite" style={style}>
+    <View role="alert" aria-live="polite" style={bannerStyle}>
       {content}
     </View>
   );

@@ -7,7 +7,7 @@ import { StatTiles } from './StatTiles';
 const MIN_GOOD_MATCH_PERCENT = 90;
 
 /** The tiles below the header, for a warehouse or for one aisle. */
-export function ProgressStats({ totals }) {
+export function ProgressStats({ totals, style }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { isHandheld } = useLayout();
@@ -47,5 +47,5 @@ export function ProgressStats({ totals }) {
       color: differenceCount > 0 ? 'error' : 'text',
     },
   ];
-  return <StatTiles stats={stats} isBelowHeader />;
+  return <StatTiles stats={stats} isBelowHeader style={style} />;
 }

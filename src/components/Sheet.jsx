@@ -66,9 +66,7 @@ export function Sheet({
           {text && <Text color="textSecondary">{text}</Text>}
           {children}
         </ScrollView>
-        <ButtonRow
-          style={{ paddingHorizontal: padding, paddingBottom: padding }}
-        >
+        <ButtonRow style={{ padding, paddingTop: padding - spacing.xs }}>
           {closeLabel && (
             <Button
               variant="secondary"
@@ -106,5 +104,5 @@ const useStyles = createStyleHook(colors => ({
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  content: { gap: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xs },
 }));

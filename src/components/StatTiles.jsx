@@ -7,7 +7,7 @@ import { contentStyles } from './contentStyles';
 import { Text } from './Text';
 
 /** `stats` is a list of `{label, value, color?}`. `isBelowHeader` makes the tiles overlap the header. */
-export function StatTiles({ stats, isBelowHeader = false }) {
+export function StatTiles({ stats, isBelowHeader = false, style }) {
   const styles = useStyles();
   const { isHandheld } = useLayout();
 
@@ -25,6 +25,8 @@ export function StatTiles({ stats, isBelowHeader = false }) {
         style={[
           styles.row,
           isBelowHeader && [contentStyles.list, styles.headerRow],
+          isHandheld && styles.narrowRow,
+          style,
         ]}
       >
         {stats.map(({ label, value, color }) => (
@@ -60,12 +62,14 @@ const useStyles = createStyleHook(colors => ({
   },
   handheldExtension: { backgroundColor: colors.header },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  narrowRow: { gap: spacing.xs },
   headerRow: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   tile: {
     flexGrow: 1,
     minWidth: '21%',
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
   },
   raisedTile: { boxShadow: shadows.raised },
   label: { textAlign: 'center' },

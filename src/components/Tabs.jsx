@@ -1,7 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../hooks/useFormatters';
-import { createStyleHook, spacing } from '../theme';
+import { createStyleHook, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -9,44 +9,56 @@ import { Touchable } from './Touchable';
 export function Tabs({ tabs, selectedKey, onSelect, trailing }) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-      >
-        {tabs.map(({ key, label, count }) => (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={key === selectedKey}
-            onPress={() => onSelect(key)}
-            style={[styles.tab, key === selectedKey && styles.selectedTab]}
-          >
-            <Text
-              variant="label"
-              color={key === selectedKey ? 'primary' : 'textSecondary'}
+      <View style={styles.content}>
+        <ScrollView
+          horizontal
+          role="tablist"
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+        >
+          {tabs.map(({ key, label, count }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={key === selectedKey}
+              onPress={() => onSelect(key)}
+              style={[
+                styles.tab,
+                hasLargeText && styles.narrowTab,
+                key === selectedKey && styles.selectedTab,
+              ]}
             >
-              {label} {formatNumber(count)}
-            </Text>
-          </Touchable>
-        ))}
-      </ScrollView>
-      {trailing}
+              <Text
+                variant="label"
+                color={key === selectedKey ? 'primary' : 'textSecondary'}
+              >
+                {label} {formatNumber(count)}
+              </Text>
+            </Touchable>
+          ))}
+        </ScrollView>
+        {trailing}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
   bar: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  content: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.listWidth,
+    paddingHorizontal: spacing.xs,
   },
   tab: {
     justifyContent: 'center',
@@ -54,5 +66,6 @@ const useStyles = createStyleHook(colors => ({
     borderBottomWidth: 3,
     borderColor: colors.transparent,
   },
+  narrowTab: { paddingHorizontal: spacing.sm },
   selectedTab: { borderColor: colors.primary },
 }));

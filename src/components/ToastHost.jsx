@@ -44,7 +44,7 @@ function ToastCard({ tone, icon = TONE_ICONS[tone], text, detail, onPress }) {
           {text}
         </Text>
         {detail && (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={2}>
             {detail}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -35,13 +36,14 @@ export function StatusBanners() {
   }
 
   return (
-    <>
+    <View style={styles.row}>
       {!isOnline && (
         <Banner
           tone="warning"
           icon="cloud-off-outline"
           text={getOfflineText()}
           onPress={queuedCount > 0 && !listsBookings ? openOutbox : undefined}
+          style={styles.offline}
         />
       )}
       {failedCount > 0 && !listsBookings && (
@@ -50,8 +52,16 @@ export function StatusBanners() {
           icon="alert-circle"
           text={t('common.failedCount', { count: failedCount })}
           onPress={openOutbox}
+          style={styles.failed}
         />
       )}
-    </>
+    </View>
   );
 }
+
+// The banners share a row where both fit, which leaves more height for the lines.
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  offline: { flexGrow: 1, flexBasis: 172 },
+  failed: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
+import { ItemHeading } from '../ItemHeading';
 import { Text } from '../Text';
 
 /** The item, the bin, the quantity and the time of a booking. */
@@ -27,23 +26,16 @@ export function BookingSummary({ booking, badge }) {
   }
 
   return (
-    <View>
-      <View style={styles.heading}>
-        <Text variant="bodyBold" numberOfLines={2} style={styles.title}>
-          {item.description}
-        </Text>
-        {badge}
-      </View>
-      <Text variant="secondary" color="textSecondary">
-        {`${item.number} · ${binCode} · `}
-        <Text variant="label">{getQuantityText()}</Text>
-        {` · ${formatDateTime(booking.countedAt)}`}
-      </Text>
-    </View>
+    <ItemHeading
+      item={item}
+      trailing={badge}
+      details={
+        <>
+          {`${item.number} · ${binCode} · `}
+          <Text variant="label">{getQuantityText()}</Text>
+          {` · ${formatDateTime(booking.countedAt)}`}
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
-});

@@ -8,6 +8,7 @@ import { QUANTITY_ERROR_KEYS } from '../../i18n/textKeys';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { Difference } from '../Difference';
 import { Icon } from '../Icon';
+import { ItemHeading } from '../ItemHeading';
 import { Text } from '../Text';
 import { BLANK_QUANTITY, LargeQuantity } from './LargeQuantity';
 
@@ -26,24 +27,20 @@ export function KeypadDisplay({ item, details, referenceQty = null, entry }) {
 
   return (
     <View>
-      <View style={styles.heading}>
-        <View style={styles.fill}>
-          <Text role="heading" variant="bodyBold" numberOfLines={2}>
-            {item.description}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {details}
-          </Text>
-        </View>
-        <View style={styles.difference}>
-          {quantity !== null && referenceQty !== null && (
-            <Difference
-              variant="screenTitle"
-              value={calculateDifference(referenceQty, quantity)}
-            />
-          )}
-        </View>
-      </View>
+      <ItemHeading
+        item={item}
+        details={details}
+        trailing={
+          <View style={styles.difference}>
+            {quantity !== null && referenceQty !== null && (
+              <Difference
+                variant="screenTitle"
+                value={calculateDifference(referenceQty, quantity)}
+              />
+            )}
+          </View>
+        }
+      />
       <View
         accessible
         role="status"
@@ -80,12 +77,6 @@ export function KeypadDisplay({ item, details, referenceQty = null, entry }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingBottom: spacing.md,
-  },
   fill: { flex: 1 },
   // The reserved width keeps the description from wrapping differently with each key.
   difference: { minWidth: 64, alignItems: 'flex-end' },
@@ -94,6 +85,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 68,
+    marginTop: spacing.md,
     paddingHorizontal: spacing.lg,
     borderWidth: 2,
     borderColor: colors.primary,

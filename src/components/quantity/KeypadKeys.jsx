@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { PIECE_UNIT } from '../../domain/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createStyleHook, radii, spacing } from '../../theme';
+import { useLayout } from '../../hooks/useLayout';
+import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,6 +21,7 @@ const FUNCTION_KEYS = KEY_ROWS.map(keys => keys.at(-1));
 export function KeypadKeys({ unit, onKey }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isHandheld } = useLayout();
   const { decimalSign } = useFormatters();
   const symbols = { '.': decimalSign, '*': '×', Clear: 'C' };
   const labels = {
@@ -41,6 +43,7 @@ export function KeypadKeys({ unit, onKey }) {
         onPress={() => onKey(key)}
         style={[
           styles.key,
+          isHandheld && styles.flexibleKey,
           isFunctionKey && styles.functionKey,
           isDimmed && styles.dimmedKey,
         ]}
@@ -68,8 +71,8 @@ export function KeypadKeys({ unit, onKey }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  keys: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  keys: { flexGrow: 1, gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   key: {
     flex: 1,
     minHeight: 58,
@@ -78,6 +81,8 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceVariant,
   },
+  // On a handheld the keys fill the height that the display leaves.
+  flexibleKey: { minHeight: sizes.touchTarget },
   functionKey: { backgroundColor: colors.infoContainer },
   dimmedKey: { opacity: 0.4 },
 }));

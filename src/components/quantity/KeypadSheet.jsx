@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { applyKey, createEntry, evaluateEntry } from '../../domain/keypadEntry';
@@ -31,6 +31,8 @@ export function KeypadSheet({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isHandheld } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = isHandheld && width > height;
   const { entry, getEntry, setEntry } = useKeypadEntry(createEntry(initialQty));
 
   function canSave(candidate) {
@@ -77,8 +79,8 @@ export function KeypadSheet({
         />
       }
     >
-      <View style={isHandheld && styles.wrappingRow}>
-        <View style={isHandheld && styles.column}>
+      <View style={[styles.fill, isSideBySide && styles.row]}>
+        <View style={isSideBySide && styles.column}>
           <KeypadDisplay
             item={item}
             details={details}
@@ -86,7 +88,7 @@ export function KeypadSheet({
             entry={entry}
           />
         </View>
-        <View style={isHandheld && styles.column}>
+        <View style={isSideBySide ? styles.column : styles.fill}>
           <KeypadKeys unit={item.unit} onKey={handleKey} />
         </View>
       </View>
@@ -94,12 +96,8 @@ export function KeypadSheet({
   );
 }
 
-// In a low, wide window, such as a phone in landscape, the keys stand beside the display.
 const styles = StyleSheet.create({
-  wrappingRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-  },
-  column: { flexGrow: 1, flexBasis: 240 },
+  fill: { flexGrow: 1 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { BinList } from '../../components/BinList/BinList';
@@ -12,12 +11,10 @@ import {
   selectUncountedBins,
 } from '../../store/binStatus/selectors';
 import { selectBinsById } from '../../store/catalog/selectors';
-import { createStyleHook, sizes } from '../../theme';
 
 /** The bins under the tabs All, To count and Recount. A search always covers all bins. */
 export function BinTabs({ onSelect }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [tabKey, setTabKey] = useState('all');
   const binCount = useSelector(state => selectBinsById(state).size);
   const filters = {
@@ -46,11 +43,7 @@ export function BinTabs({ onSelect }) {
   return (
     <>
       {binCount > 0 && (
-        <View style={styles.bar}>
-          <View style={styles.tabs}>
-            <Tabs tabs={tabs} selectedKey={tabKey} onSelect={setTabKey} />
-          </View>
-        </View>
+        <Tabs tabs={tabs} selectedKey={tabKey} onSelect={setTabKey} />
       )}
       <BinList onSelect={onSelect}>
         {tabKey !== 'all' && (
@@ -73,11 +66,3 @@ function FilteredBins({ bins, emptyTitle, emptyText, onSelect }) {
     <BinRows bins={bins} onSelect={onSelect} />
   );
 }
-
-const useStyles = createStyleHook(colors => ({
-  bar: {
-    backgroundColor: colors.surface,
-    boxShadow: `inset 0 -1px 0 ${colors.border}`,
-  },
-  tabs: { alignSelf: 'center', width: '100%', maxWidth: sizes.listWidth },
-}));

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useLayout } from '../../hooks/useLayout';
 import { usePromptScanner } from '../../scanner/useScanner';
 import { selectCurrentBin } from '../../store/catalog/selectors';
 import { bookBin } from '../../store/counts/actions';
@@ -19,6 +20,7 @@ import { selectReview } from './selectReview';
 export function BookingReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isHandheld } = useLayout();
   const nextBinId = route.params?.nextBinId;
   const bin = useSelector(selectCurrentBin);
   const review = useSelector(selectReview);
@@ -44,7 +46,7 @@ export function BookingReviewScreen({ navigation, route }) {
             style={styles.backButton}
           />
           <Button
-            icon="check"
+            icon={!isHandheld && 'check'}
             label={t('bookingReview.book', { count: countedLines.length })}
             disabled={countedLines.length === 0}
             onPress={

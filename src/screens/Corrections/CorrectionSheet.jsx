@@ -1,19 +1,17 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Difference } from '../../components/Difference';
+import { ItemHeading } from '../../components/ItemHeading';
 import { QuantityStepper } from '../../components/quantity/QuantityStepper';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { findNoteError } from '../../domain/correction';
 import {
   addQuantities,
   calculateDifference,
   stepQuantity,
 } from '../../domain/quantity';
-import { spacing } from '../../theme';
 import { CountDetails } from './CountDetails';
 import { MovedStockBanner } from './MovedStockBanner';
 import { ReasonFields } from './ReasonFields';
@@ -64,17 +62,15 @@ export function CorrectionSheet({
         />
       }
     >
-      <View style={styles.item}>
-        <View style={styles.itemTexts}>
-          <Text variant="bodyBold" numberOfLines={2}>
-            {item.description}
-          </Text>
-          <CountDetails booking={booking} />
-        </View>
-        {difference !== 0 && (
-          <Difference variant="screenTitle" value={difference} />
-        )}
-      </View>
+      <ItemHeading
+        item={item}
+        details={<CountDetails booking={booking} />}
+        trailing={
+          difference !== 0 && (
+            <Difference variant="screenTitle" value={difference} />
+          )
+        }
+      />
       {hasStockMoved && (
         <MovedStockBanner
           currentQty={currentQty}
@@ -99,8 +95,3 @@ export function CorrectionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  itemTexts: { flex: 1 },
-});

@@ -73,5 +73,5 @@ export function ReasonFields({ form, isSubmitted, noteRef, onChange }) {
 const styles = StyleSheet.create({
   label: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, flexBasis: '40%' },
+  chip: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
 });

@@ -16,7 +16,7 @@ export function ProgressLists({ progress, onStartCount }) {
     isCollapsible: !isTablet,
   });
   const differences = useDifferenceSection();
-  const stats = <ProgressStats totals={progress} />;
+  const stats = <ProgressStats totals={progress} style={styles.widthLimit} />;
   const columns = isTablet
     ? [[aisles], [differences]]
     : [[aisles, differences]];
@@ -24,7 +24,7 @@ export function ProgressLists({ progress, onStartCount }) {
   return (
     <>
       {isTablet && stats}
-      <View style={styles.columns}>
+      <View style={[styles.columns, styles.widthLimit]}>
         {columns.map(sections => (
           <SectionList
             key={sections[0].key}
@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 2 * sizes.formWidth,
   },
+  widthLimit: { maxWidth: 2 * sizes.formWidth },
   fullWidth: { marginHorizontal: -spacing.md },
   column: { flex: 1 },
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },

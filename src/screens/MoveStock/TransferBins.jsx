@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -7,25 +7,38 @@ import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
 import { BinOptionRow } from './BinOptionRow';
 import { useBinCode } from './useBinCode';
 
 /** `source` and `target` are `TransferSide`s, and `target` is null until it is chosen. */
 export function TransferBins({ item, form, source, target, onChooseBin }) {
   const { t } = useTranslation();
+  const { isHandheld } = useLayout();
   const canBeCountedInTarget = target?.isCounted && target.currentQty > 0;
   const chooseTarget = () => onChooseBin('targetBinId');
 
+  // On a handheld the rows name their direction, so that both fit below the quantity.
+  const renderTitle = title =>
+    isHandheld ? (
+      <View style={styles.gap} />
+    ) : (
+      <SectionTitle>{title}</SectionTitle>
+    );
+  const getRowProps = subtitle => isHandheld && { subtitle };
+
   return (
     <>
-      <SectionTitle>{t('moveStock.from')}</SectionTitle>
+      {renderTitle(t('moveStock.from'))}
       <BinOptionRow
         binId={source.binId}
         icon="export"
         trailing={<QuantityChange side={source} />}
         onPress={() => onChooseBin('binId')}
+        {...getRowProps(t('moveStock.from'))}
       />
-      <SectionTitle>{t('moveStock.to')}</SectionTitle>
+      {renderTitle(t('moveStock.to'))}
       {target === null ? (
         <ListRow
           title={t('moveStock.chooseBin')}
@@ -45,6 +58,7 @@ export function TransferBins({ item, form, source, target, onChooseBin }) {
             trailing={<QuantityChange side={target} />}
             isLast={!canBeCountedInTarget}
             onPress={chooseTarget}
+            {...getRowProps(t('moveStock.to'))}
           />
           {canBeCountedInTarget && <CountedInTargetRow form={form} />}
         </>
@@ -101,5 +115,6 @@ function CountedInTargetRow({ form }) {
 }
 
 const styles = StyleSheet.create({
+  gap: { height: spacing.sm },
   change: { maxWidth: '36%', textAlign: 'right' },
 });

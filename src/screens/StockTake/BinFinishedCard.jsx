@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { selectBinSummary } from '../../store/counts/binSelectors';
 import { selectBulkBooking } from '../../store/counts/selectors';
 import { setBulkBooking } from '../../store/counts/slice';
@@ -17,6 +19,7 @@ import { NextBinButton } from './NextBinButton';
 export function BinFinishedCard() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isHandheld } = useLayout();
   const bulkBooking = useSelector(selectBulkBooking);
   const queuedCount = useSelector(state => selectBinSummary(state).queuedCount);
   const failedCount = useSelector(state => selectBinSummary(state).failedCount);
@@ -46,10 +49,16 @@ export function BinFinishedCard() {
   }
 
   const { state, title } = getOutcome();
+  const { icon, tone } = STATE_APPEARANCES[state];
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile {...STATE_APPEARANCES[state]} />
+        {isHandheld ? (
+          <Icon name={icon} color={tone} />
+        ) : (
+          <IconTile icon={icon} tone={tone} />
+        )}
         <View accessible aria-live="polite" style={styles.texts}>
           <Text variant="screenTitle">{title}</Text>
           <Text variant="secondary" color="textSecondary">

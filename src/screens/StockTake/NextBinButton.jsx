@@ -6,7 +6,7 @@ import { useOpenBin } from '../../navigation/useOpenBin';
 import { useOpenScreen } from '../../navigation/useOpenScreen';
 import { selectNextBin } from './selectors';
 
-/** Opens the next bin, or the Bin picker after the last one. */
+/** Opens the next bin to count, or the Bin picker after the last one. */
 export function NextBinButton({ variant }) {
   const { t } = useTranslation();
   const openBin = useOpenBin();

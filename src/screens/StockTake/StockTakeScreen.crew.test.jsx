@@ -1,14 +1,25 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { bookItem } from '../../../dev/testing/counting';
-import { BIN_B07, BOLT, EMPTY_BIN, TAPE } from '../../../dev/testing/fixtures';
+import {
+  BIN_B07,
+  BIN_B08,
+  BOLT,
+  EMPTY_BIN,
+  TAPE,
+} from '../../../dev/testing/fixtures';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import {
   buildPresence,
   buildRecount,
+  buildSummary,
   publishBinStatus,
 } from '../../../dev/testing/routes/stocktakes';
-import { queryLine } from '../../../dev/testing/stockTake';
+import {
+  openKeypad,
+  pressButtons,
+  queryLine,
+} from '../../../dev/testing/stockTake';
 import { startDevice } from '../../../dev/testing/TestDevice';
 
 async function openStockTake(bin, status = {}) {
@@ -70,4 +81,22 @@ test('an empty bin can be confirmed', async () => {
   await pressButton('Confirm empty');
 
   expect(screen.getByText('Confirmed empty')).toBeOnTheScreen();
+});
+
+test('"Next bin" skips a bin that a colleague has counted', async () => {
+  const device = await startDevice();
+  publishBinStatus(device.server, BIN_B08, { summary: buildSummary(3) });
+  await renderApp(device);
+  await openKeypad(BOLT);
+
+  await pressButtons([
+    '1',
+    '2',
+    '0',
+    'Save count',
+    'Bulk book · 1',
+    'Book 1 line',
+  ]);
+
+  expect(screen.getByText(`Next bin: ${EMPTY_BIN.code}`)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectUncountedBins } from '../../store/binStatus/selectors';
 import {
   selectBinRefresh,
   selectBinStock,
@@ -26,8 +27,13 @@ export function selectIsBinDeleted(state) {
   return error?.code === 'unknown_bin' || (isMissingFromCatalog && !isLoading);
 }
 
-/** Returns the bin after the current one in natural order, or null after the last. */
+/** Returns the first bin after the current one that is still to count, or null. */
 export const selectNextBin = createSelector(
-  [selectSortedBins, selectCurrentBinId],
-  (bins, binId) => bins[bins.findIndex(({ id }) => id === binId) + 1] ?? null,
+  [selectSortedBins, selectUncountedBins, selectCurrentBinId],
+  (bins, uncountedBins, binId) => {
+    const laterBins = new Set(
+      bins.slice(bins.findIndex(({ id }) => id === binId) + 1),
+    );
+    return uncountedBins.find(bin => laterBins.has(bin)) ?? null;
+  },
 );

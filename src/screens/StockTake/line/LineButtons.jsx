@@ -21,6 +21,7 @@ export function UndoButton({ item }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatDifference } = useFormatters();
+  const { isHandheld } = useLayout();
   const [change] = useSelector(state => selectLineChanges(state, item.id));
 
   return (
@@ -31,7 +32,7 @@ export function UndoButton({ item }) {
       >
         <Icon name="undo" size={22} />
         <Text
-          variant="bodyBold"
+          variant={isHandheld ? 'label' : 'bodyBold'}
           color="primary"
           numberOfLines={1}
           ellipsizeMode="middle"

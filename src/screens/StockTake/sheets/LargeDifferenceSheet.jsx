@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DifferenceTiles } from '../../../components/DifferenceTiles';
+import { ItemHeading } from '../../../components/ItemHeading';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectCurrentBin } from '../../../store/catalog/selectors';
 import { bookLine } from '../../../store/counts/actions';
@@ -24,9 +25,7 @@ export function LargeDifferenceSheet({ item, line, onClose }) {
       icon="alert-outline"
       tone="warning"
       title={t('stockTake.largeDifference.title')}
-      text={[item.description, item.number, bin?.code]
-        .filter(Boolean)
-        .join(' · ')}
+
       cancelLabel={t('stockTake.countAgain')}
       confirmLabel={t('stockTake.largeDifference.confirm', {
         quantity: formatQuantity(countedQty, item.unit),
@@ -34,6 +33,10 @@ export function LargeDifferenceSheet({ item, line, onClose }) {
       onConfirm={confirmBooking}
       onClose={onClose}
     >
+      <ItemHeading
+        item={item}
+        details={[item.number, bin?.code].filter(Boolean).join(' · ')}
+      />
       <DifferenceTiles systemQty={systemQty} countedQty={countedQty} />
     </ConfirmSheet>
   );

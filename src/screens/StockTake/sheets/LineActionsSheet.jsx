@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
+import { ItemHeading } from '../../../components/ItemHeading';
 import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { clearCount, removeLine } from '../../../store/counts/actions';
 import { LineDetails } from '../line/LineDetails';
@@ -35,8 +36,7 @@ export function LineActionsSheet({ item, onClose }) {
 
   return (
     <RowsSheet
-      title={item.description}
-      text={<LineDetails item={item} line={line} hasPackSize />}
+      label={t('stockTake.moreActions')}
       rows={actions.map(({ icon, tone, title, runAction }) => ({
         title,
         titleColor: tone,
@@ -47,6 +47,12 @@ export function LineActionsSheet({ item, onClose }) {
         },
       }))}
       onClose={onClose}
-    />
+    >
+      <ItemHeading
+        item={item}
+        details={<LineDetails item={item} line={line} hasPackSize />}
+        hasFullDescription
+      />
+    </RowsSheet>
   );
 }

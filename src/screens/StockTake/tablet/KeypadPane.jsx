@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { ItemHeading } from '../../../components/ItemHeading';
 import { KeypadDisplay } from '../../../components/quantity/KeypadDisplay';
 import { KeypadKeys } from '../../../components/quantity/KeypadKeys';
-import { Text } from '../../../components/Text';
 import { createEntry, evaluateEntry } from '../../../domain/keypadEntry';
 import { pressKeypadKey } from '../../../store/counts/actions';
 import { selectKeypadEdit } from '../../../store/counts/selectors';
@@ -43,12 +43,11 @@ function TrackedItem({ item }) {
 
   return (
     <View style={styles.content}>
-      <View>
-        <Text role="heading" variant="bodyBold">
-          {item.description}
-        </Text>
-        <LineDetails item={item} line={line} />
-      </View>
+      <ItemHeading
+        item={item}
+        details={<LineDetails item={item} line={line} />}
+        hasFullDescription
+      />
       <LineNote item={item} line={line} />
     </View>
   );
