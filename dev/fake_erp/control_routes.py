@@ -1,4 +1,4 @@
-"""The endpoints with which tests inspect and steer the stand-in. They need no session."""
+"""The endpoints with which tests inspect and control the stand-in. They need no session."""
 
 from decimal import Decimal
 from typing import Any
@@ -9,6 +9,8 @@ from dev.fake_erp.records import Item, Movement
 
 
 def reset_data(erp: FakeErp, request: Request) -> dict[str, Any]:
+    # A submission that vanished would block its bin and item on the server for five minutes.
+    erp.commit_late_submissions()
     erp.reset_data()
     return {}
 

@@ -22,6 +22,8 @@ class FakeErp:
         self.usernames_by_token: dict[str, str] = {}
         # A reset keeps counting, so that a reference never names two movements.
         self.last_movement_number = 0
+        # A reset keeps these, so that the server can resolve the outcomes that it still lacks.
+        self.results_by_submission_key: dict[str, list[dict[str, Any]]] = {}
         self.reset_data()
 
     def reset_data(self) -> None:
@@ -34,7 +36,6 @@ class FakeErp:
         self.movements: list[Movement] = []
         self.movements_by_bin_and_item: dict[tuple[str, str], list[Movement]] = defaultdict(list)
         self.references_by_local_id: dict[str, str] = {}
-        self.results_by_submission_key: dict[str, list[dict[str, Any]]] = {}
         self.late_submissions: list[Callable[[], object]] = []
         self.requests: list[str] = []
         self.fault_mode = "none"
