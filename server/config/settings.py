@@ -86,8 +86,10 @@ CHANNEL_LAYERS = {
             "hosts": [
                 {
                     "address": REDIS_URL,
-                    # Must exceed the layer's blocking read of 5 s, or idle sockets close.
-                    "socket_timeout": 15,
+                    # With a timeout, redis-py calls asyncio.wait_for(). In Python 3.11 that can
+                    # discard a cancellation, which leaves a closed socket's consumer running.
+                    "socket_timeout": None,
+                    "socket_keepalive": True,
                     # Includes the event loop's backlog when hundreds of sockets open or close.
                     "socket_connect_timeout": 5,
                     "max_connections": 2000,
@@ -101,6 +103,8 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
     "socket_connect_timeout": 1,
+    # By default, a request that enqueues a task would wait 6 s for a Redis that is down.
+    "max_retries": 0,
 }
 CELERY_TASK_IGNORE_RESULT = True
 # Each queue has its own worker, so a task that waits for an ERP or a mail server delays no push.
@@ -135,6 +139,8 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(hours=12)}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Tallybin API",
     "VERSION": "1.0.0",
+    "DESCRIPTION": "Every path also responds 405 to another method, "
+    "and 406 or 415 to a media type other than JSON.",
     "COMPONENT_SPLIT_REQUEST": True,
     "CAMELIZE_NAMES": True,
     "POSTPROCESSING_HOOKS": [

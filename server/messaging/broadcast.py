@@ -1,5 +1,6 @@
 """Sends to the WebSockets of every server process, through the channel layer."""
 
+import asyncio
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +8,9 @@ from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+
+# The channel layer's connections have no timeout of their own.
+SEND_TIMEOUT_SECONDS = 5
 
 
 def get_warehouse_group(warehouse_id: int) -> str:
@@ -28,4 +32,8 @@ def broadcast_session_end(session_id: UUID) -> None:
 
 
 def _send_to_group(group: str, layer_message: dict[str, str]) -> None:
-    async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group, layer_message)
+    async def send_with_timeout() -> None:
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, layer_message)
+
+    async_to_sync(send_with_timeout)()

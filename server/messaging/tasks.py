@@ -8,7 +8,9 @@ from messaging.events import build_message_event
 from messaging.models import DeviceRegistration, Message
 
 
-@shared_task(autoretry_for=(RedisError, OperationalError), retry_backoff=True, max_retries=8)
+@shared_task(
+    autoretry_for=(RedisError, TimeoutError, OperationalError), retry_backoff=True, max_retries=8
+)
 def relay_message(message_id: int) -> None:
     message = Message.objects.select_related("warehouse", "sender", "bin").get(id=message_id)
     broadcast_event(message.warehouse_id, build_message_event(message))
