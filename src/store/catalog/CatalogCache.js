@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/chunks';
 import { splitKeys } from '../storageLimits';
 import { serializeChanges } from './serializeChanges';
 import { INITIAL_CHECKPOINT } from './slice';
@@ -103,8 +104,7 @@ export class CatalogCache {
     const keys = this.listLogKeys(manifest);
     const changesList = [];
     let length = 0;
-    for (let index = 0; index < keys.length; index += KEYS_PER_READ) {
-      const batchKeys = keys.slice(index, index + KEYS_PER_READ);
+    for (const batchKeys of splitIntoChunks(keys, KEYS_PER_READ)) {
       const valuesByKey = await this.storage.getMany(batchKeys);
       for (const key of batchKeys) {
         length += valuesByKey[key].length;

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../../domain/chunks';
+
 const ROWS_PER_VALUE = 1000;
 // Android cannot read a value over 2 MB, and a UTF-16 code unit takes up to three bytes.
 const MAX_VALUE_LENGTH = 300_000;
@@ -16,8 +18,8 @@ function* serializeRows(field, rows) {
 /** Splits `changes` into smaller changes, and yields each as JSON that fits one stored value. */
 export function* serializeChanges(changes) {
   for (const [field, rows] of Object.entries(changes)) {
-    for (let index = 0; index < rows.length; index += ROWS_PER_VALUE) {
-      yield* serializeRows(field, rows.slice(index, index + ROWS_PER_VALUE));
+    for (const chunk of splitIntoChunks(rows, ROWS_PER_VALUE)) {
+      yield* serializeRows(field, chunk);
     }
   }
 }

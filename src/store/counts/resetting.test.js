@@ -10,6 +10,7 @@ import { DAY_MS, HOUR_MS } from '../../domain/duration';
 import { bookAnyway } from '../outbox/actions';
 import { selectOutboxCount } from '../outbox/selectors';
 import { openBin } from '../preferences/slice';
+import { expireSession, signOut } from '../session/slice';
 import { recountBooking, resetFinishedLines } from './actions';
 import { selectCountPrompt, selectLineView } from './selectors';
 
@@ -31,6 +32,18 @@ test('opening a bin with booked lines asks whether to continue', async () => {
   expect(device.select(selectCountPrompt)).toEqual({
     type: 'continueOrRecount',
   });
+});
+
+test.each([
+  ['a sign-out', { type: 'continueOrRecount' }, signOut()],
+  ['an expired session', null, expireSession()],
+])('a sign-in after %s has the prompt %j', async (_name, expected, action) => {
+  await bookItem(device, BOLT, 118);
+  await device.dispatch(action);
+
+  await device.signIn('operator');
+
+  expect(device.select(selectCountPrompt)).toEqual(expected);
 });
 
 test('"Count again" resets booked lines and keeps unbooked counts', async () => {

@@ -1,12 +1,12 @@
-import { call, delay, select, takeEvery } from 'redux-saga/effects';
+import { call, delay, fork, select, takeEvery } from 'redux-saga/effects';
 
 import { MINUTE_MS } from '../../domain/duration';
 import { isResumeAction } from '../device/slice';
 import { reportError } from '../feedback/sagas';
 import { createLock, runWithLock } from '../lock';
 import { openBin } from '../preferences/slice';
-import { startSession } from '../session/slice';
-import { finishStartup } from '../startup/slice';
+import { selectOwnerKey } from '../session/selectors';
+import { watchSelector } from '../watchers';
 import * as actions from './actions';
 import { handleBookBin, handleBookLine } from './booking';
 import {
@@ -50,7 +50,6 @@ const CURRENT_BIN_HANDLERS = [
 const OTHER_HANDLERS = [
   [actions.recountBooking, handleRecount],
   [openBin, handleOpenBin],
-  [[finishStartup, startSession], handleResumeBin],
   [isResumeAction, deleteExpiredData],
 ];
 
@@ -84,6 +83,10 @@ export function* watchCounts() {
       runWithLock(lock, handler, payload),
     );
   }
+  // A sign-in after an expired session keeps the owner, and so the bin stays open.
+  yield fork(watchSelector, selectOwnerKey, () =>
+    runWithLock(lock, handleResumeBin),
+  );
   while (true) {
     yield delay(EXPIRY_INTERVAL_MS);
     yield call(runWithLock, lock, deleteExpiredData);

@@ -1,7 +1,6 @@
 import uuid from 'react-native-uuid';
 import { call, select } from 'redux-saga/effects';
 
-import { MAX_BATCH_SIZE } from '../../domain/batching';
 import { UNSENT_STATUS } from '../../domain/booking';
 import { runWithOutboxLock, saveBookings } from './persistence';
 import { selectAllBookings } from './selectors';
@@ -16,22 +15,18 @@ const OPTIONAL_FIELDS = {
   stockAsOf: null,
 };
 
-/** Completes each draft to a booking. The caller holds the outbox lock. */
+/** Completes the `drafts` of one batch to bookings. The caller holds the outbox lock. */
 export function* appendBookings(drafts, otherEntries) {
   const lastSequence = (yield select(selectAllBookings)).at(-1)?.sequence ?? 0;
   const createdAt = new Date().toISOString();
-  const batchIds = Array.from(
-    { length: Math.ceil(drafts.length / MAX_BATCH_SIZE) },
-    () => uuid.v4(),
-  );
-
+  const batchId = uuid.v4();
   const bookings = drafts.map((draft, index) => ({
     ...OPTIONAL_FIELDS,
     ...draft,
     ...UNSENT_STATUS,
     sequence: lastSequence + 1 + index,
     localId: uuid.v4(),
-    batchId: batchIds[Math.floor(index / MAX_BATCH_SIZE)],
+    batchId,
     createdAt,
   }));
   return yield call(saveBookings, bookings, otherEntries);
