@@ -7,7 +7,7 @@ from erp.connectors.odoo.client import OdooClient, select_fields
 from erp.connectors.odoo.connector import OdooConnector
 from erp.connectors.odoo.protocol import Command
 from erp.connectors.odoo.versions import get_major_version
-from erp.tests.contract.support import generate_code
+from erp.tests.contract.helpers import generate_code
 from erp.tests.odoo.fake.seed import GROUPS_FIELDS
 
 TIMEOUT_SECONDS = 24 * 60 * 60

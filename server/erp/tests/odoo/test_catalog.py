@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from decimal import Decimal
 
 from erp.connectors.odoo import client
-from erp.tests.contract.support import generate_code
+from erp.tests.contract.helpers import generate_code
 from erp.values import ErpBarcode
 
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from erp.errors import OutcomeUnknownError
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 from erp.tests.odoo.harness import APPLY_CALL, STAGE_CALL
 from erp.values import STALE_STOCK_CODE
 

@@ -4,7 +4,7 @@ import pytest
 
 from erp.connectors.odoo import client
 from erp.errors import OutcomeUnknownError, UnavailableError
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 from erp.tests.odoo.harness import APPLY_CALL, CREATE_PICKING_CALL, STAGE_CALL
 from erp.tests.odoo.proxy import Response
 from erp.values import STALE_STOCK_CODE

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from erp.connectors.odoo import counts, rejections
-from erp.tests.contract.support import generate_code, submit_line
+from erp.tests.contract.helpers import generate_code, submit_line
 from erp.tests.odoo.harness import APPLY_CALL
 from erp.values import ErpConfirmation
 
@@ -73,8 +73,10 @@ def test_stock_of_another_owner_is_rejected(harness, connector, count):
 
 
 def test_remaining_lot_of_an_untracked_item_is_rejected(harness, connector, count):
-    lot_id = harness.admin.create_record("stock.lot", name="L1", product_id=int(count.item_id))
-    harness.add_quant(count.bin_id, count.item_id, 5, lot_id=lot_id)
+    # With stock_account, Odoo 18 fails a direct call of this model's create method.
+    values = {"name": "L1", "product_id": int(count.item_id)}
+    [lot] = harness.admin.client.call_method("stock.lot", "web_save", [], values, {})
+    harness.add_quant(count.bin_id, count.item_id, 5, lot_id=lot["id"])
 
     assert submit_line(connector, count) == rejections.TRACKED_ITEM
 

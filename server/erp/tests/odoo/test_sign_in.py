@@ -49,7 +49,7 @@ def test_unsupported_version_does_not_receive_the_password(fake_odoo, fake_harne
 
 
 @pytest.mark.parametrize("database", ["no_such_database", ""])
-def test_incorrect_database_option_is_not_blamed_on_the_user(harness, database):
+def test_incorrect_database_option_is_unavailable(harness, database):
     harness.options = harness.options | {"database": database}
 
     with pytest.raises(UnavailableError, match="database"):

@@ -4,7 +4,7 @@ import pytest
 
 from erp.connectors.odoo import rejections
 from erp.errors import UnavailableError
-from erp.tests.contract.support import generate_code, submit_line
+from erp.tests.contract.helpers import generate_code, submit_line
 from erp.tests.odoo.harness import CREATE_PICKING_CALL
 
 
