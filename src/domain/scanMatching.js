@@ -61,16 +61,22 @@ function normalizeName(name) {
   return name.trim().toUpperCase();
 }
 
+// Only a shared key has an array. One array per key would take 10 MB for 50,000 items.
 function addEntry(entriesByKey, key, entry) {
-  if (entriesByKey.has(key)) {
-    entriesByKey.get(key).push(entry);
+  const storedValue = entriesByKey.get(key);
+  if (Array.isArray(storedValue)) {
+    storedValue.push(entry);
   } else if (key !== '') {
-    entriesByKey.set(key, [entry]);
+    entriesByKey.set(key, storedValue ? [storedValue, entry] : entry);
   }
 }
 
+function listEntries(entriesByKey, key) {
+  return [entriesByKey.get(key) ?? []].flat();
+}
+
 function findByBarcode({ itemsByBarcode }, barcode, gs1Data) {
-  return (itemsByBarcode.get(barcode) ?? []).flatMap(item =>
+  return listEntries(itemsByBarcode, barcode).flatMap(item =>
     item.barcodes
       .filter(({ code }) => normalizeBarcode(code) === barcode)
       .map(({ packQty }) =>
@@ -103,14 +109,17 @@ function findByGs1Code(scanIndex, data) {
 }
 
 function findByItemNumber({ itemsByNumber }, data) {
-  const items = itemsByNumber.get(normalizeName(data)) ?? [];
+  const items = listEntries(itemsByNumber, normalizeName(data));
   return items.map(item => buildItemMatch(item, 1));
 }
 
 // A label that several bins share, such as "Floor", identifies none of them.
 function matchBin({ binsByCode, binsByLabel }, data) {
   const name = normalizeName(data);
-  const bins = binsByCode.get(name) ?? binsByLabel.get(name) ?? [];
+  const bins = listEntries(
+    binsByCode.has(name) ? binsByCode : binsByLabel,
+    name,
+  );
   return bins.length === 1 ? { type: 'bin', binId: bins[0].id } : null;
 }
 
