@@ -1,28 +1,25 @@
 import copy
+import socket
 import uuid
 
 import pytest
 import redis
 from django.conf import settings as django_settings
-from django.utils import timezone
-from rest_framework.test import APIClient
 
-from accounts.models import Tenant, User, UserSession
+from accounts.models import Tenant
+from accounts.sign_in import start_session
 from accounts.tokens import issue_token
+from core.tests.helpers import HttpsApiClient
 from dev.fake_erp.model import FakeErp
 from dev.fake_erp.server import FakeErpServer
-from dev.seed.warehouse import add_warehouse_data
-from dev.stack.certificates import CA_FILE
-from erp.connectors.rest.connector import RestConnector
+from dev.seed.warehouse import add_base_data, add_warehouse_data
+from dev.stack.certificates import CA_FILE, create_certificates
 from inventory.catalog_import import refresh_catalog
-from inventory.models import Warehouse
 
 
-class HttpsApiClient(APIClient):
-    """Sends every request as HTTPS, which the server requires."""
-
-    def generic(self, *arguments, **keywords):
-        return super().generic(*arguments, **keywords | {"secure": True})
+def pytest_configure():
+    # Runs before the parallel processes start, which would each write their own certificates.
+    create_certificates()
 
 
 @pytest.fixture(scope="session")
@@ -45,15 +42,28 @@ def isolate_redis_keys(settings, redis_key_prefix):
     settings.CHANNEL_LAYERS = channel_layers
 
 
+@pytest.fixture
+def unreachable_redis(settings):
+    # The port is reserved, but refuses connections because nothing listens on it.
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        settings.REDIS_URL = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
+        channel_layers = copy.deepcopy(settings.CHANNEL_LAYERS)
+        channel_layers["default"]["CONFIG"]["hosts"][0]["address"] = settings.REDIS_URL
+        settings.CHANNEL_LAYERS = channel_layers
+        yield
+
+
 @pytest.fixture(scope="session")
 def erp_server():
-    with FakeErpServer(FakeErp(add_warehouse_data)).serve_in_background() as server:
+    with FakeErpServer(FakeErp(add_base_data)).serve_in_background() as server:
         yield server
 
 
 @pytest.fixture
-def erp(erp_server):
-    erp_server.erp = FakeErp(add_warehouse_data)
+def erp(erp_server, request):
+    needs_full_seed = request.node.get_closest_marker("full_seed")
+    erp_server.erp = FakeErp(add_warehouse_data if needs_full_seed else add_base_data)
     return erp_server.erp
 
 
@@ -66,29 +76,17 @@ def tenant(db, erp, erp_server):
 
 @pytest.fixture
 def create_session(erp, tenant):
-    def create_user_session(username):
-        connector = RestConnector(tenant.host, tenant.options, timeout_seconds=30)
-        erp_user = connector.authenticate_user(username, erp.users[username].password)
-        user, _ = User.objects.update_or_create(
-            tenant=tenant,
-            erp_id=erp_user.id,
-            defaults={
-                name: getattr(erp_user, name)
-                for name in ("display_name", "email", "language", "is_lead")
-            },
-        )
-        user.warehouses.set(
-            Warehouse.objects.get_or_create(
-                tenant=tenant, erp_id=entry.id, defaults={"code": entry.code, "name": entry.name}
-            )[0]
-            for entry in connector.list_warehouses()
-        )
-        lifetime = django_settings.SIMPLE_JWT["ACCESS_TOKEN_LIFETIME"]
-        return UserSession.objects.create(
-            user=user, erp_token=connector.session_token, expires_at=timezone.now() + lifetime
-        )
+    return lambda username: start_session(tenant.host, username, erp.users[username].password)
 
-    return create_user_session
+
+@pytest.fixture
+def session(create_session):
+    return create_session("operator")
+
+
+@pytest.fixture
+def warehouse(session):
+    return session.user.warehouses.get(code="W01")
 
 
 @pytest.fixture
@@ -117,8 +115,6 @@ def lead_client(create_api_client):
 
 
 @pytest.fixture
-def imported_catalog(create_session):
-    session = create_session("operator")
-    warehouse = session.user.warehouses.get(code="W01")
+def imported_catalog(session, warehouse):
     refresh_catalog(session, warehouse)
     return warehouse

@@ -2,6 +2,8 @@ openapi: 3.0.3
 info:
   title: Tallybin API
   version: 1.0.0
+  description: Every path also responds 405 to another method, and 406 or 415 to a
+    media type other than JSON.
 paths:
   /auth/login:
     post:
@@ -234,12 +236,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-        '415':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
         '503':
           content:
             application/json:
@@ -411,6 +407,7 @@ paths:
         schema:
           type: string
           default: ''
+          maxLength: 64
       - in: query
         name: q
         schema:
@@ -1240,6 +1237,7 @@ components:
         batchId:
           type: string
           format: uuid
+          nullable: true
         deviceId:
           type: string
           nullable: true
@@ -1249,7 +1247,6 @@ components:
           items:
             $ref: '#/components/schemas/BookingLineRequest'
       required:
-      - batchId
       - lines
     BookingError:
       type: object
@@ -1722,15 +1719,15 @@ components:
           type: string
           minLength: 1
           maxLength: 64
+        text:
+          type: string
+          minLength: 1
+          description: 1 to 200 code points after trimming and NFC normalization.
         id:
           type: string
           minLength: 1
           description: A resend with the same id is not posted again.
           maxLength: 64
-        text:
-          type: string
-          minLength: 1
-          description: 1 to 200 code points after trimming and NFC normalization.
       required:
       - text
       - warehouseId

@@ -38,6 +38,12 @@ class Variant:
 
 
 def add_warehouse_data(erp: FakeErp) -> None:
+    add_base_data(erp)
+    add_item_families(erp)
+
+
+def add_base_data(erp: FakeErp) -> None:
+    """Add the logins, the bins, and the items that items.json lists individually."""
     for login in LOGINS["users"]:
         erp.add_user(
             login["username"],
@@ -55,7 +61,6 @@ def add_warehouse_data(erp: FakeErp) -> None:
     erp.set_bin_lock("C-01", True)
     for entry in CATALOG["items"]:
         add_listed_item(erp, entry)
-    add_item_families(erp)
 
 
 def add_shelf(erp: FakeErp, warehouse_code: str, aisle: str, shelf: int) -> Bin:

@@ -1,12 +1,14 @@
+import time
 from typing import Any
 
+from django.conf import settings
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from accounts.models import User, UserSession
-from accounts.sign_in import refresh_stale_permissions
+from accounts.permission_refresh import refresh_stale_permissions
 from accounts.tokens import find_session
 
 
@@ -26,6 +28,7 @@ class SessionTokenAuthentication(BaseAuthentication):
         if session is None:
             raise AuthenticationFailed("The token is invalid or has expired.", "session_expired")
         refresh_stale_permissions(session)
+        session.erp_deadline = time.monotonic() + settings.ERP_TIMEOUT_SECONDS
         return session.user, session
 
     def authenticate_header(self, request: Request) -> str:

@@ -1,3 +1,4 @@
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -35,6 +36,9 @@ def open_connector(
 
     Saves a rotated ERP token, and deletes `session` when the ERP's session has ended.
     """
+    timeout_seconds = min(
+        timeout_seconds or settings.ERP_TIMEOUT_SECONDS, session.erp_deadline - time.monotonic()
+    )
     stored_session = UserSession.objects.filter(id=session.id)
     try:
         initial_token = session.erp_token

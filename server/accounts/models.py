@@ -1,3 +1,4 @@
+import math
 import uuid
 
 from cryptography.fernet import Fernet, InvalidToken
@@ -45,6 +46,11 @@ class UserSessionQuerySet(models.QuerySet["UserSession"]):
     def filter_active(self) -> "UserSessionQuerySet":
         return self.filter(expires_at__gt=timezone.now())
 
+    def filter_with_access(self, warehouse_id: int) -> "UserSessionQuerySet":
+        """Return the sessions with which a task can call the ERP about a warehouse."""
+        sessions = self.filter_active().filter(user__warehouses=warehouse_id)
+        return sessions.select_related("user__tenant")
+
 
 class UserSession(models.Model):
     """One sign-in. Deleting the row invalidates its bearer token."""
@@ -56,6 +62,9 @@ class UserSession(models.Model):
     expires_at = models.DateTimeField(db_index=True)
     permissions_read_at = models.DateTimeField(default=timezone.now)
     permissions_retry_at = models.DateTimeField(default=timezone.now)
+
+    # Not stored: the `time.monotonic()` value at which the current request's ERP calls time out.
+    erp_deadline = math.inf
 
     objects = UserSessionQuerySet.as_manager()
 

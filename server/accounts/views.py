@@ -7,8 +7,10 @@ from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
 from accounts.serializers import LoginSerializer, SessionSerializer
-from accounts.sign_in import end_session, start_session
+from accounts.sign_in import start_session
+from accounts.sign_out import end_session
 from core.serializers import describe_errors
+from core.validation import parse_body
 
 
 class LoginView(APIView):
@@ -18,13 +20,12 @@ class LoginView(APIView):
     @extend_schema(
         operation_id="signIn",
         request=LoginSerializer,
-        responses={200: SessionSerializer, **describe_errors(400, 401, 403, 429, 503)},
+        responses={200: SessionSerializer, **describe_errors(401, 403, 429)},
     )
     def post(self, request: Request) -> Response:
         """Check the credentials against the tenant's ERP and start a session of 12 hours."""
-        serializer = LoginSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        session = start_session(**serializer.validated_data)
+        fields = parse_body(request, LoginSerializer)
+        session = start_session(**fields)
         return Response(SessionSerializer(session).data, headers={"Cache-Control": "no-store"})
 
 

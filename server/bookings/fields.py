@@ -1,19 +1,9 @@
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from rest_framework import serializers
 
 MAX_QUANTITY = Decimal(9_999_999)
-
-
-class UuidStringField(serializers.UUIDField):
-    """A UUID in a string. The base class also converts any integer or boolean to one."""
-
-    def to_internal_value(self, data: Any) -> UUID:
-        if not isinstance(data, str):
-            self.fail("invalid")
-        return super().to_internal_value(data)
 
 
 class QuantityField(serializers.DecimalField):

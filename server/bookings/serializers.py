@@ -4,10 +4,11 @@ from typing import Any
 from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
-from bookings.fields import DeviceTimeField, QuantityField, UuidStringField
+from bookings.fields import DeviceTimeField, QuantityField
 from bookings.models import BookingType, CorrectionReason
 from bookings.values import Batch, Line, LineError, LineResult, MalformedLine
 from core.error_handlers import format_errors
+from core.fields import ErpIdField, UuidStringField
 from core.serializers import ErrorSerializer
 
 MAX_BATCH_LINES = 200
@@ -24,9 +25,9 @@ class LocalIdSerializer(serializers.Serializer[Any]):
 
 class BookingLineSerializer(LocalIdSerializer):
     type = serializers.ChoiceField(BookingType.values)
-    bin_id = serializers.CharField(max_length=64)
-    target_bin_id = serializers.CharField(max_length=64, **OPTIONAL)
-    item_id = serializers.CharField(max_length=64)
+    bin_id = ErpIdField()
+    target_bin_id = ErpIdField(**OPTIONAL)
+    item_id = ErpIdField()
     quantity = QuantityField()
     previous_qty = QuantityField(**OPTIONAL)
     reason = serializers.ChoiceField(CorrectionReason.values, **OPTIONAL)
@@ -35,7 +36,7 @@ class BookingLineSerializer(LocalIdSerializer):
         validators=[MinValueValidator(MIN_STOCK_AS_OF)], **OPTIONAL
     )
     counted_at = DeviceTimeField(**OPTIONAL)
-    counted_by = serializers.CharField(max_length=64, **OPTIONAL)
+    counted_by = ErpIdField(**OPTIONAL)
 
     def run_validation(self, data: Any = serializers.empty) -> Line | MalformedLine:
         """Raise only if `data` has no valid `local_id`. With one, a malformed line fails alone."""
@@ -68,7 +69,7 @@ def require_fields(attrs: dict[str, Any], *field_names: str) -> None:
 
 
 class BookingBatchSerializer(serializers.Serializer[Batch]):
-    batch_id = UuidStringField()
+    batch_id = UuidStringField(**OPTIONAL)
     device_id = serializers.CharField(max_length=128, allow_blank=True, **OPTIONAL)
     lines = serializers.ListSerializer[Any](
         child=BookingLineSerializer(), allow_empty=False, max_length=MAX_BATCH_LINES

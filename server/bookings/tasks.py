@@ -32,8 +32,8 @@ def reconcile_unknown_outcomes() -> None:
 
 
 def _reconcile_with_any_session(warehouse: Warehouse, bookings: QuerySet[Booking]) -> None:
-    sessions = UserSession.objects.filter_active().filter(user__warehouses=warehouse)
-    for session in sessions.select_related("user__tenant").order_by("-permissions_read_at"):
+    sessions = UserSession.objects.filter_with_access(warehouse.id)
+    for session in sessions.order_by("-permissions_read_at"):
         try:
             with open_connector(session) as connector:
                 reconcile_bookings(connector, bookings)

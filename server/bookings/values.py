@@ -44,8 +44,8 @@ class MalformedLine:
 
 @dataclass(frozen=True, slots=True)
 class Batch:
-    batch_id: UUID
     lines: list[Line | MalformedLine]
+    batch_id: UUID | None = None
     device_id: str | None = None
 
 

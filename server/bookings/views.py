@@ -13,6 +13,7 @@ from bookings.serializers import (
 from bookings.services import book_batch, look_up_booking
 from bookings.values import Batch
 from core.serializers import describe_errors
+from core.validation import parse_body
 
 IDEMPOTENCY_KEY_HEADER = OpenApiParameter(
     "Idempotency-Key",
@@ -26,20 +27,19 @@ class BookingListView(APIView):
         operation_id="createBookings",
         parameters=[IDEMPOTENCY_KEY_HEADER],
         request=BookingBatchSerializer,
-        responses={200: BookingResultsSerializer, **describe_errors(400, 401, 403, 415, 503)},
+        responses={200: BookingResultsSerializer, **describe_errors(401, 403)},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Book up to 200 lines, each at most once. After a 503, resend the same lines."""
-        serializer = BookingBatchSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        results = book_batch(request.auth, Batch(**serializer.validated_data))
+        fields = parse_body(request, BookingBatchSerializer)
+        results = book_batch(request.auth, Batch(**fields))
         return Response(BookingResultsSerializer({"results": results}).data)
 
 
 class BookingDetailView(APIView):
     @extend_schema(
         operation_id="getBooking",
-        responses={200: BookingResultSerializer, **describe_errors(401, 403, 404, 503)},
+        responses={200: BookingResultSerializer, **describe_errors(401, 403, 404)},
     )
     def get(self, request: AuthenticatedRequest, local_id: UUID) -> Response:
         """Return the stored result of one line. This never books."""

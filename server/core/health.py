@@ -1,14 +1,12 @@
 import logging
 
-from django.conf import settings
 from django.db import connection
-from redis import Redis, RedisError
+from redis import RedisError
 
 from core.errors import ServiceUnavailableError
+from core.redis_client import get_redis_client
 
 logger = logging.getLogger(__name__)
-
-REDIS_TIMEOUT_SECONDS = 1
 
 
 def check_postgresql() -> None:
@@ -18,12 +16,7 @@ def check_postgresql() -> None:
 
 def check_redis() -> None:
     try:
-        with Redis.from_url(
-            settings.REDIS_URL,
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        ) as client:
-            client.ping()
+        get_redis_client().ping()
     except RedisError as error:
         logger.error("Redis is unavailable: %s", error)
         raise ServiceUnavailableError("server_unavailable", "Redis is unavailable.") from error

@@ -10,6 +10,8 @@ PIECE_UNIT = "pcs"
 # The rejection code for a line whose `system_qty` is no longer the ERP's stock.
 # It is not final: the caller reads the stock again and validates the line again.
 STALE_STOCK_CODE = "stale_stock"
+# The rejection code with which the app shows `ErpRejection.message` unchanged.
+REJECTED_CODE = "erp_rejected"
 
 
 @dataclass(frozen=True, slots=True)

@@ -10,11 +10,9 @@ from django.utils import timezone
 
 from accounts.erp_access import open_connector
 from accounts.models import UserSession
-from core.errors import NotFoundError
 from erp.connector import ErpConnector
 from erp.errors import UnavailableError
 from erp.values import ErpBin
-from inventory.access import get_permitted_bin
 from inventory.models import Bin, BinStock, Catalog, Warehouse
 from inventory.versions import assign_versions, lock_versions
 
@@ -27,15 +25,6 @@ get_erp_values = attrgetter(*ERP_FIELDS)
 
 def get_catalog(warehouse: Warehouse) -> Catalog:
     return Catalog.objects.select_related("warehouse").get_or_create(warehouse=warehouse)[0]
-
-
-def resolve_bin(session: UserSession, bin_id: str) -> Bin:
-    """Like `get_permitted_bin`, but also finds a bin that no import has copied yet."""
-    try:
-        return get_permitted_bin(session.user, bin_id)
-    except NotFoundError:
-        refresh_stale_bins(session, list(session.user.warehouses.all()))
-        return get_permitted_bin(session.user, bin_id)
 
 
 def refresh_stale_bins(

@@ -27,13 +27,8 @@ def refresh_catalog(session: UserSession, warehouse: Warehouse) -> None:
 
 def refresh_catalog_with_any_session(warehouse: Warehouse) -> None:
     """Refresh the catalog as the signed-in user who probably sees the most in the ERP."""
-    sessions = (
-        UserSession.objects.filter_active()
-        .filter(user__warehouses=warehouse)
-        .select_related("user__tenant")
-        .order_by("-user__is_lead", "-created_at")
-    )
-    for session in sessions:
+    sessions = UserSession.objects.filter_with_access(warehouse.id)
+    for session in sessions.order_by("-user__is_lead", "-created_at"):
         try:
             refresh_catalog(session, warehouse)
         except (SessionExpiredError, PermissionDeniedError) as error:

@@ -3,10 +3,11 @@ import re
 from django.db.models import DecimalField, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
-from accounts.models import Tenant, User
-from core.errors import ForbiddenError
+from accounts.models import Tenant, UserSession
+from erp.errors import UnavailableError
 from inventory.models import Bin, BinStock, Item
 from inventory.representations import Row, represent_items
+from inventory.search_import import import_missing_search_data
 from inventory.search_keys import list_gtins, normalize_text, strip_scanner_prefix
 
 MAX_RESULT_COUNT = 50
@@ -14,16 +15,22 @@ MAX_RESULT_COUNT = 50
 BARCODE_PATTERN = re.compile(r"\d{8,}", re.ASCII)
 
 
-def search_items(user: User, query: str, stock_bin: Bin | None) -> list[Row]:
+def search_items(session: UserSession, query: str, stock_bin: Bin | None) -> list[Row]:
     """List the items with `query` as their code, then those with all its words.
 
     Within each group, the items of `stock_bin` come first.
     """
-    if stock_bin is None and not user.warehouses.exists():
-        raise ForbiddenError("permission_denied", "The user has no access to any warehouse.")
+    is_complete = import_missing_search_data(session, stock_bin)
+    rows = _search_copy(session.user.tenant, query, stock_bin)
+    if not rows and not is_complete:
+        raise UnavailableError("The first import of the ERP's items has not finished.")
+    return rows
+
+
+def _search_copy(tenant: Tenant, query: str, stock_bin: Bin | None) -> list[Row]:
     results: dict[str, Row] = {}
     for condition in _list_conditions(query):
-        for items in _list_matches(user.tenant, condition, stock_bin):
+        for items in _list_matches(tenant, condition, stock_bin):
             if len(results) < MAX_RESULT_COUNT:
                 rows = represent_items(items[:MAX_RESULT_COUNT], systemQty="quantity")
                 results |= {row["id"]: row for row in sorted(rows, key=_get_sort_key)}
@@ -31,6 +38,8 @@ def search_items(user: User, query: str, stock_bin: Bin | None) -> list[Row]:
 
 
 def _list_conditions(query: str) -> list[Q]:
+    if not query:
+        return [Q()]
     code = strip_scanner_prefix(query)
     gtins = list_gtins(query)
     has_code = Q(search_codes__overlap=[code, normalize_text(code), *gtins])

@@ -2,6 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.fields import ErpIdField
+
 MAX_QUERY_LENGTH = 500
 
 
@@ -85,5 +87,4 @@ class CatalogQuerySerializer(serializers.Serializer[Any]):
 
 class ItemQuerySerializer(serializers.Serializer[Any]):
     q = serializers.CharField(allow_blank=True, max_length=MAX_QUERY_LENGTH)
-    # Query parameters are not converted from camel case.
-    binId = serializers.CharField(source="bin_id", default="", allow_blank=True)  # noqa: N815
+    binId = ErpIdField(source="bin_id", default="", allow_blank=True)  # noqa: N815

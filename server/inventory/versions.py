@@ -5,24 +5,20 @@ warehouse's stock. The writer holds the scope's lock until it commits. Versions 
 visible in ascending order, and a cursor never passes a row that commits later.
 """
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
+from contextlib import AbstractContextManager
 from typing import Any
 
-import pglock
-from django.db import transaction
 from django.db.models import Max, Model, QuerySet
 
 from accounts.models import Tenant
+from core.locks import open_exclusive_transaction
 from inventory.models import Warehouse
 
 
-@contextmanager
-def lock_versions(owner: Tenant | Warehouse) -> Iterator[None]:
+def lock_versions(owner: Tenant | Warehouse) -> AbstractContextManager[None]:
     """Open the only transaction that may change a tenant's items or a warehouse's bins."""
-    with transaction.atomic():
-        pglock.advisory(f"inventory.{type(owner).__name__}.{owner.pk}", xact=True).acquire()
-        yield
+    return open_exclusive_transaction(f"inventory.{type(owner).__name__}.{owner.pk}")
 
 
 def get_latest_version(scope: QuerySet[Any], field: str) -> int:

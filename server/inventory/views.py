@@ -1,21 +1,18 @@
 from contextlib import suppress
-from typing import Any
 
-from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import JSONRenderer
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
 from accounts.erp_access import open_connector
-from accounts.sign_in import refresh_permissions
+from accounts.permission_refresh import refresh_permissions
 from core.serializers import describe_errors
+from core.validation import parse_query
+from core.views import LargeResponseView
 from erp.errors import UnavailableError
-from inventory.access import get_permitted_warehouse
-from inventory.bins import refresh_stale_bins, resolve_bin
+from inventory.access import get_permitted_bin, get_permitted_warehouse
+from inventory.bins import refresh_stale_bins
 from inventory.catalog_pages import get_catalog_page
 from inventory.representations import represent_bins, represent_stock_lines
 from inventory.search import search_items
@@ -31,22 +28,10 @@ from inventory.serializers import (
 from inventory.stock import import_bin_stock
 
 
-def parse_query(request: AuthenticatedRequest, serializer_class: type[Serializer[Any]]) -> Any:
-    serializer = serializer_class(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
-
-
-@method_decorator(gzip_page, name="dispatch")
-class LargeResponseView(APIView):
-    # `inventory.representations` builds the bodies in camel case.
-    renderer_classes = [JSONRenderer]
-
-
 class WarehouseListView(APIView):
     @extend_schema(
         operation_id="listWarehouses",
-        responses={200: WarehouseSerializer(many=True), **describe_errors(401, 403, 503)},
+        responses={200: WarehouseSerializer(many=True), **describe_errors(401, 403)},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the warehouses that the user may book into: the last known ones in an ERP outage."""
@@ -59,7 +44,7 @@ class WarehouseListView(APIView):
 class BinListView(LargeResponseView):
     @extend_schema(
         operation_id="listBins",
-        responses={200: BinSerializer(many=True), **describe_errors(401, 403, 404, 503)},
+        responses={200: BinSerializer(many=True), **describe_errors(401, 403, 404)},
     )
     def get(self, request: AuthenticatedRequest, warehouse_id: str) -> Response:
         """List the bins of a warehouse."""
@@ -72,11 +57,11 @@ class BinListView(LargeResponseView):
 class BinStockView(LargeResponseView):
     @extend_schema(
         operation_id="getBinStock",
-        responses={200: BinStockSerializer, **describe_errors(401, 403, 404, 503)},
+        responses={200: BinStockSerializer, **describe_errors(401, 403, 404)},
     )
     def get(self, request: AuthenticatedRequest, bin_id: str) -> Response:
         """Read a bin's stock from the ERP."""
-        stock_bin = resolve_bin(request.auth, bin_id)
+        stock_bin = get_permitted_bin(request.auth, bin_id)
         with open_connector(request.auth) as connector:
             stock_as_of = import_bin_stock(connector, stock_bin)
         return Response({"stockAsOf": stock_as_of, "lines": represent_stock_lines(stock_bin)})
@@ -88,21 +73,21 @@ class ItemListView(LargeResponseView):
         parameters=[ItemQuerySerializer],
         responses={
             200: ItemSearchResultSerializer(many=True),
-            **describe_errors(400, 401, 403, 404, 503),
+            **describe_errors(401, 403, 404),
         },
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Find up to 50 items by barcode, item number or words, those in the bin binId first."""
         query = parse_query(request, ItemQuerySerializer)
-        stock_bin = resolve_bin(request.auth, query["bin_id"]) if query["bin_id"] else None
-        return Response(search_items(request.user, query["q"], stock_bin))
+        stock_bin = get_permitted_bin(request.auth, query["bin_id"]) if query["bin_id"] else None
+        return Response(search_items(request.auth, query["q"], stock_bin))
 
 
 class CatalogView(LargeResponseView):
     @extend_schema(
         operation_id="getCatalogPage",
         parameters=[CatalogQuerySerializer],
-        responses={200: CatalogPageSerializer, **describe_errors(400, 401, 403, 404, 503)},
+        responses={200: CatalogPageSerializer, **describe_errors(401, 403, 404)},
     )
     def get(self, request: AuthenticatedRequest, warehouse_id: str) -> Response:
         """Download a warehouse's bins, items and stock in pages, and afterwards their changes.

@@ -9,7 +9,7 @@ from django.db import DatabaseError
 from django.utils import timezone
 
 from accounts.models import UserSession
-from accounts.sign_in import refresh_stale_permissions
+from accounts.permission_refresh import refresh_stale_permissions
 from accounts.tokens import find_session
 from erp.errors import SessionExpiredError
 from inventory.models import Warehouse

@@ -1,22 +1,19 @@
 """What other apps call to update connected devices. A Redis outage never fails the caller."""
 
-import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Iterable
 from uuid import UUID
 
-from django.db import transaction
-from kombu.exceptions import OperationalError
-from redis import RedisError
+from celery import signature
 
+from core.queueing import publish_after_commit
 from inventory.models import Bin, Item
 from messaging.broadcast import broadcast_session_end
 from messaging.change_buffer import add_change
-from stocktakes.tasks import broadcast_bin_changes
 
 # An event costs one send per socket, so a warehouse gets at most one per interval.
 MERGE_INTERVAL_SECONDS = 1
-
-logger = logging.getLogger(__name__)
+# The event includes bin statuses. Their app imports this one, so the task is called by name.
+BROADCAST_TASK_NAME = "stocktakes.tasks.broadcast_bin_changes"
 
 
 def announce_stock_change(stock_bin: Bin, items: Iterable[Item]) -> None:
@@ -26,11 +23,11 @@ def announce_stock_change(stock_bin: Bin, items: Iterable[Item]) -> None:
     def buffer_change() -> None:
         is_first_change = add_change(stock_bin.warehouse_id, stock_bin.id, item_ids)
         if is_first_change:
-            broadcast_bin_changes.apply_async(
+            signature(BROADCAST_TASK_NAME).apply_async(
                 (stock_bin.warehouse_id,), countdown=MERGE_INTERVAL_SECONDS, retry=False
             )
 
-    _publish_after_commit(buffer_change)
+    publish_after_commit("A live update", buffer_change)
 
 
 def announce_status_change(stock_bin: Bin) -> None:
@@ -38,23 +35,5 @@ def announce_status_change(stock_bin: Bin) -> None:
     announce_stock_change(stock_bin, [])
 
 
-def announce_presence_change(session_id: UUID) -> None:
-    """Announce the status of the bin that the session has open, if there is one."""
-    for stock_bin in Bin.objects.filter(presences__session_id=session_id):
-        announce_status_change(stock_bin)
-
-
 def close_session_sockets(session_id: UUID) -> None:
-    """Disconnect a deleted session, and show the other devices that it has left its bin."""
-    _publish_after_commit(lambda: broadcast_session_end(session_id))
-    announce_presence_change(session_id)
-
-
-def _publish_after_commit(publish_update: Callable[[], None]) -> None:
-    def publish_or_log() -> None:
-        try:
-            publish_update()
-        except (RedisError, OperationalError) as error:
-            logger.warning("A live update was not published: %s", error)
-
-    transaction.on_commit(publish_or_log)
+    publish_after_commit("A sign-out", lambda: broadcast_session_end(session_id))

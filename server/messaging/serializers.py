@@ -3,6 +3,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.fields import ErpIdField
+
 MAX_TEXT_LENGTH = 200
 # NFC composes at most this many code points into one.
 MAX_COMPOSITION_LENGTH = 4
@@ -13,18 +15,17 @@ WHITESPACE = (
 )
 
 
-class WarehouseReferenceSerializer(serializers.Serializer[Any]):
-    warehouse_id = serializers.CharField(max_length=64)
-
-
-class DeviceSerializer(WarehouseReferenceSerializer):
+class DeviceSerializer(serializers.Serializer[Any]):
+    warehouse_id = ErpIdField()
     push_token = serializers.CharField(max_length=255, help_text="The device's stable id.")
 
 
-class NewMessageSerializer(WarehouseReferenceSerializer):
-    id = serializers.CharField(
-        max_length=64, required=False, help_text="A resend with the same id is not posted again."
-    )
+class MessageQuerySerializer(serializers.Serializer[Any]):
+    warehouseId = ErpIdField(source="warehouse_id")  # noqa: N815
+
+
+class MessageContentSerializer(serializers.Serializer[Any]):
+    warehouse_id = ErpIdField()
     text = serializers.CharField(
         trim_whitespace=False,
         help_text=f"1 to {MAX_TEXT_LENGTH} code points after trimming and NFC normalization.",
@@ -41,6 +42,12 @@ class NewMessageSerializer(WarehouseReferenceSerializer):
                 f"Must have 1 to {MAX_TEXT_LENGTH} characters, but has {len(text)}."
             )
         return text
+
+
+class NewMessageSerializer(MessageContentSerializer):
+    id = serializers.CharField(
+        max_length=64, required=False, help_text="A resend with the same id is not posted again."
+    )
 
 
 class MessageSerializer(serializers.Serializer[Any]):

@@ -44,7 +44,7 @@ class RecountRequest(models.Model):
 class BinPresence(models.Model):
     """The bin that a session has open."""
 
-    # The row outlives its session, so that a sign-out can announce the bin that it leaves.
+    # With a constraint, a renewal that races with its sign-out would fail one of the two.
     session = models.OneToOneField(
         UserSession, models.DO_NOTHING, primary_key=True, related_name="+", db_constraint=False
     )

@@ -2,7 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from messaging.serializers import NewMessageSerializer
+from core.fields import ErpIdField, UuidStringField
+from messaging.serializers import MessageContentSerializer
 from stocktakes.report.files import DELIMITERS_BY_DECIMAL_SIGN
 from stocktakes.report.texts import TEXTS_BY_LANGUAGE
 
@@ -35,7 +36,7 @@ class OpenRecountSerializer(serializers.Serializer[Any]):
 
 
 class PresenceSerializer(serializers.Serializer[Any]):
-    bin_id = serializers.CharField(max_length=64)
+    bin_id = ErpIdField()
     user_id = serializers.CharField(read_only=True)
     display_name = serializers.CharField(read_only=True)
     expires_in_seconds = serializers.IntegerField(read_only=True)
@@ -105,9 +106,8 @@ class DifferencePageSerializer(serializers.Serializer[Any]):
     has_more = serializers.BooleanField()
 
 
-class RecountSerializer(NewMessageSerializer):
-    id = None  # type: ignore[assignment]
-    count_id = serializers.UUIDField(help_text="The id of the line's latest count.")
+class RecountSerializer(MessageContentSerializer):
+    count_id = UuidStringField(help_text="The id of the line's latest count.")
 
 
 class ReportSerializer(serializers.Serializer[Any]):

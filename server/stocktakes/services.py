@@ -1,34 +1,24 @@
-from contextlib import suppress
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
-from accounts.models import User, UserSession
-from accounts.sign_in import refresh_permissions
-from core.errors import BadRequestError, NotFoundError, ServiceUnavailableError
+from accounts.models import User
+from core.errors import NotFoundError
 from core.queueing import enqueue_after_commit
-from erp.errors import UnavailableError
 from inventory.models import Bin, Warehouse
-from messaging.live_updates import announce_presence_change, announce_status_change
+from messaging.live_updates import announce_status_change
 from messaging.messages import post_message
 from stocktakes.current_count import get_current_count
 from stocktakes.models import (
-    BinPresence,
     BinSummary,
     EmptyBinConfirmation,
     RecountRequest,
     Stocktake,
 )
-from stocktakes.report.mail import is_email_address
-from stocktakes.report.rows import ReportFormat
 from stocktakes.summaries import lock_summaries, reset_summaries
-from stocktakes.tasks import broadcast_count_start, create_report
-
-# Must exceed twice RENEWAL_INTERVAL_MS in src/store/binStatus/presenceSagas.js.
-PRESENCE_LIFETIME = timedelta(seconds=150)
+from stocktakes.tasks import broadcast_count_start
 
 
 def start_count(lead: User, warehouse: Warehouse) -> None:
@@ -61,39 +51,3 @@ def request_recount(lead: User, warehouse: Warehouse, count_id: UUID, text: str)
     if is_new:
         post_message(lead, warehouse, text, count.bin)
         announce_status_change(count.bin)
-
-
-@transaction.atomic
-def save_presence(session: UserSession, stock_bin: Bin) -> None:
-    announce_presence_change(session.id)
-    BinPresence.objects.update_or_create(
-        session=session,
-        defaults={"bin": stock_bin, "expires_at": timezone.now() + PRESENCE_LIFETIME},
-    )
-    announce_status_change(stock_bin)
-
-
-@transaction.atomic
-def delete_presence(session: UserSession) -> None:
-    announce_presence_change(session.id)
-    BinPresence.objects.filter(session=session).delete()
-
-
-def request_report(session: UserSession, warehouse: Warehouse, report_format: ReportFormat) -> str:
-    """Start the job that mails the report. Returns the recipient's address."""
-    if not is_email_address(session.user.email):
-        # The lead may have just entered the address in the ERP.
-        with suppress(UnavailableError):
-            refresh_permissions(session)
-    recipient = session.user.email
-    if not is_email_address(recipient):
-        raise BadRequestError("email_missing", "The user has no valid email address in the ERP.")
-    try:
-        create_report.apply_async(
-            (warehouse.id, timezone.now(), recipient, report_format), retry=False
-        )
-    except OperationalError as error:
-        raise ServiceUnavailableError(
-            "report_unavailable", "The job queue is unavailable."
-        ) from error
-    return recipient

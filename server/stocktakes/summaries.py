@@ -4,16 +4,15 @@ Every booking and every change of a bin's stock raises the bin's `stock_version`
 """
 
 from collections import Counter
-from collections.abc import Iterator, Mapping
-from contextlib import contextmanager
+from collections.abc import Mapping
+from contextlib import AbstractContextManager
 from datetime import timedelta
 from operator import attrgetter
 
-import pglock
-from django.db import transaction
 from django.db.models import Count, Exists, F, Max, Min, OuterRef, Q, Sum
 from django.utils import timezone
 
+from core.locks import open_exclusive_transaction
 from inventory.models import BinStock
 from stocktakes.current_count import CHANGES_STOCK, STOCK_CHANGE, CurrentCount
 from stocktakes.models import BinSummary
@@ -32,11 +31,8 @@ DERIVED_FIELDS = [
 get_compared_values = attrgetter("bin_id", *DERIVED_FIELDS)
 
 
-@contextmanager
-def lock_summaries(warehouse_id: int) -> Iterator[None]:
-    with transaction.atomic():
-        pglock.advisory(f"stocktakes.summaries.{warehouse_id}", xact=True).acquire()
-        yield
+def lock_summaries(warehouse_id: int) -> AbstractContextManager[None]:
+    return open_exclusive_transaction(f"stocktakes.summaries.{warehouse_id}")
 
 
 def reset_summaries(warehouse_id: int) -> None:

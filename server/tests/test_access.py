@@ -8,11 +8,11 @@ from django.db.models import ManyToOneRel
 from django.urls import URLResolver, get_resolver
 
 from accounts.models import Tenant, UserSession
-from conftest import HttpsApiClient
+from core.tests.helpers import HttpsApiClient
 from core.text import to_camel_case
 from dev.fake_erp.model import FakeErp
 from dev.fake_erp.server import FakeErpServer
-from dev.seed.warehouse import add_warehouse_data
+from dev.seed.warehouse import add_base_data
 from inventory.catalog_import import refresh_catalog
 from tests.endpoints import EXPECTED_STATUSES, Statuses, build_credentials, send_example_request
 
@@ -22,7 +22,7 @@ TIMESTAMP_OR_CURSOR = re.compile(r'"\d{4}-\d\d-\d\dT[^"]+"|"cursor":"[^"]+"')
 
 def add_renamed_data(erp):
     """Add the first tenant's ids, with other names and quantities."""
-    add_warehouse_data(erp)
+    add_base_data(erp)
     for records, attribute in [
         (erp.users, "display_name"),
         (erp.warehouses, "name"),

@@ -1,16 +1,14 @@
 import os
 import subprocess
 import sys
-import time
 from urllib.parse import urlsplit
 
 import pytest
 from django.db import connection
 
 from config import celery_app
+from core.tests.helpers import wait_until
 from tests.endpoints import send_example_request
-
-LOG_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -45,13 +43,11 @@ def worker_log(transactional_db, settings, redis_key_prefix, tmp_path):
 
 
 def wait_for_success_lines(log_path, line_count):
-    deadline = time.monotonic() + LOG_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        lines = [line for line in log_path.read_text().splitlines() if " succeeded in " in line]
-        if len(lines) >= line_count:
-            return lines
-        time.sleep(0.1)
-    pytest.fail(f"Fewer than {line_count} tasks succeeded:\n{log_path.read_text()}")
+    def list_success_lines():
+        return [line for line in log_path.read_text().splitlines() if " succeeded in " in line]
+
+    wait_until(lambda: len(list_success_lines()) >= line_count)
+    return list_success_lines()
 
 
 @pytest.mark.parametrize(

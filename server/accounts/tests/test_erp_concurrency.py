@@ -1,12 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
-
 import pglock
 import pytest
 from django.db import connection, transaction
 
 from accounts.erp_concurrency import limit_erp_concurrency
 from accounts.models import Tenant
+from core.tests.helpers import get_error, run_in_threads
 from erp.errors import UnavailableError
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -35,7 +33,7 @@ def test_sign_in_beyond_the_limit_times_out_without_an_erp_call(
 
     response = sign_in()
 
-    assert (response.status_code, response.json()["code"]) == (503, "erp_unavailable")
+    assert get_error(response) == (503, "erp_unavailable")
     assert erp.requests == []
 
 
@@ -53,16 +51,12 @@ def test_failed_call_frees_its_capacity(sign_in):
 
 
 def test_burst_larger_than_the_connection_pool_succeeds(sign_in, settings):
+    settings.ERP_TIMEOUT_SECONDS = 120
     request_count = settings.DATABASE_POOL_SIZE + 5
 
-    def get_sign_in_status(username):
-        with closing(connection):
-            return sign_in(username).status_code
+    responses = run_in_threads(*[sign_in] * request_count)
 
-    with ThreadPoolExecutor(request_count) as executor:
-        statuses = set(executor.map(get_sign_in_status, ["operator"] * request_count))
-
-    assert statuses == {200}
+    assert {response.status_code for response in responses} == {200}
 
 
 def test_queued_call_holds_no_database_connection(busy_tenant):

@@ -4,10 +4,13 @@ import pytest
 from cryptography.fernet import Fernet
 from django.utils import timezone
 
+from accounts.authentication import SessionTokenAuthentication
 from accounts.erp_access import open_connector
 from accounts.models import SignInFailure, UserSession
 from accounts.tasks import purge_expired_sessions
 from accounts.tokens import issue_token
+from core.tests.helpers import get_error
+from erp.errors import UnavailableError
 
 
 def test_token_of_a_sign_in_authenticates(sign_in, anonymous_client):
@@ -34,7 +37,7 @@ def test_token_ends_with_its_session(api_client):
 
     response = api_client.get("/warehouses")
 
-    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+    assert get_error(response) == (401, "session_expired")
 
 
 def test_token_ends_with_the_erp_session(api_client, erp):
@@ -97,3 +100,12 @@ def test_purge_deletes_only_old_sign_in_failures(tenant):
     purge_expired_sessions()
 
     assert list(SignInFailure.objects.all()) == [recent_failure]
+
+
+def test_connectors_of_one_request_share_its_deadline(session, rf):
+    request = rf.get("/", headers={"Authorization": f"Bearer {issue_token(session)}"})
+    _, request_session = SessionTokenAuthentication().authenticate(request)
+    request_session.erp_deadline -= 15
+
+    with pytest.raises(UnavailableError), open_connector(request_session) as connector:
+        connector.get_user()

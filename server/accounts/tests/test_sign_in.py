@@ -5,6 +5,7 @@ import pytest
 from django.core import serializers
 
 from accounts.models import SignInFailure, Tenant, User, UserSession
+from core.tests.helpers import get_error
 
 
 def test_sign_in_returns_the_erp_user(sign_in):
@@ -35,24 +36,22 @@ def test_warehouses_come_from_the_erp(sign_in, username, expected):
 def test_session_lasts_12_hours(sign_in):
     body = sign_in().json()
 
-    lifetime = datetime.fromisoformat(body["expiresAt"]) - datetime.fromisoformat(
-        body["signedInAt"]
-    )
-    assert abs(lifetime - timedelta(hours=12)) < timedelta(seconds=1)
+    signed_in_at = datetime.fromisoformat(body["signedInAt"])
+    assert datetime.fromisoformat(body["expiresAt"]) == signed_in_at + timedelta(hours=12)
 
 
 @pytest.mark.parametrize("changes", [{"password": "wrong"}, {"username": "nobody"}])
 def test_wrong_credentials_start_no_session(sign_in, changes):
     response = sign_in(**changes)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert get_error(response) == (401, "invalid_credentials")
     assert not UserSession.objects.exists()
 
 
 def test_user_without_a_warehouse_role_is_refused(sign_in):
     response = sign_in("office")
 
-    assert (response.status_code, response.json()["code"]) == (403, "permission_denied")
+    assert get_error(response) == (403, "permission_denied")
 
 
 def test_refused_user_leaves_no_erp_session(sign_in, erp):
@@ -66,7 +65,7 @@ def test_erp_outage_is_not_reported_as_a_wrong_password(sign_in, erp):
 
     response = sign_in()
 
-    assert (response.status_code, response.json()["code"]) == (503, "erp_unavailable")
+    assert get_error(response) == (503, "erp_unavailable")
 
 
 def test_password_keeps_its_surrounding_spaces(sign_in, erp):
@@ -83,7 +82,7 @@ def test_address_as_typed_finds_the_tenant(sign_in, tenant, template):
 def test_http_address_is_refused(sign_in, tenant, erp):
     response = sign_in(tenantHost=f"http://{tenant.host}")
 
-    assert (response.status_code, response.json()["code"]) == (400, "insecure_host")
+    assert get_error(response) == (400, "insecure_host")
     assert erp.requests == []
 
 
@@ -92,7 +91,7 @@ def test_unregistered_host_receives_no_request(sign_in, tenant, erp):
 
     response = sign_in()
 
-    assert (response.status_code, response.json()["code"]) == (400, "unknown_tenant")
+    assert get_error(response) == (400, "unknown_tenant")
     assert erp.requests == []
 
 
@@ -102,7 +101,7 @@ def test_unregistered_host_receives_no_request(sign_in, tenant, erp):
 def test_malformed_credentials_do_not_reach_the_erp(sign_in, erp, changes):
     response = sign_in(**changes)
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+    assert get_error(response) == (400, "invalid_request")
     assert erp.requests == []
 
 
@@ -114,7 +113,7 @@ def test_two_factor_account_needs_its_code(sign_in, erp, one_time_code, expected
 
     response = sign_in(oneTimeCode=one_time_code)
 
-    assert (response.status_code, response.json()["code"]) == (401, expected)
+    assert get_error(response) == (401, expected)
 
 
 def test_one_time_code_can_be_typed_in_groups(sign_in, erp):

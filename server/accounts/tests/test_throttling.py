@@ -1,12 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 from datetime import timedelta
 
 import pytest
-from django.db import connection
 from django.db.models import F
 
 from accounts.models import SignInFailure, Tenant
+from core.tests.helpers import run_in_threads
 
 ODOO_LOCK_OUT_THRESHOLD = 10
 
@@ -97,12 +95,7 @@ def test_resending_the_password_does_not_allow_more_one_time_codes(sign_in, erp)
 def test_simultaneous_attempts_do_not_exceed_the_limit(fail_sign_ins, erp):
     erp.latency_ms = 20
 
-    def fail_sign_in(username):
-        with closing(connection):
-            fail_sign_ins(username, 1)
-
-    with ThreadPoolExecutor(10) as executor:
-        list(executor.map(fail_sign_in, ["operator"] * 10))
+    run_in_threads(*[lambda: fail_sign_ins("operator", 1)] * 10)
 
     assert erp.requests.count("POST /auth/login") == 5
 

@@ -1,9 +1,7 @@
 """Lines default to item 1001 in bin B-07, which holds 120 pcs. B-08 holds none of it."""
 
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
-from django.db import connection
 from django.db.models import F
 from django.utils import timezone
 
@@ -63,24 +61,7 @@ def get_outcomes(response):
     ]
 
 
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
 def backdate_bookings(age):
     Booking.objects.update(
         submitted_at=F("submitted_at") - age, reconcile_after=F("reconcile_after") - age
     )
-
-
-def run_in_threads(*actions):
-    """Run each of `actions` with its own database connection, and return their results."""
-
-    def run_action(action):
-        try:
-            return action()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

@@ -5,11 +5,11 @@ from bookings.models import Booking
 from bookings.tests.helpers import (
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     look_up_line,
     post_lines,
 )
+from core.tests.helpers import get_error
 
 
 @pytest.fixture

@@ -85,6 +85,7 @@ def test_batch_has_the_effect_of_its_lines_in_sequence(api_client, erp, seed):
     ],
     ids=lambda fields: fields["type"],
 )
+@pytest.mark.full_seed
 def test_200_lines_make_as_many_queries_and_connector_calls_as_2(
     api_client, run_before_erp_call, fields
 ):

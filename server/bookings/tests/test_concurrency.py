@@ -13,11 +13,10 @@ from bookings.tests.helpers import (
     build_batch,
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     post_lines,
-    run_in_threads,
 )
+from core.tests.helpers import get_error, run_in_threads
 from erp.errors import UnavailableError
 
 pytestmark = pytest.mark.django_db(transaction=True)

@@ -8,10 +8,10 @@ from bookings.tests.helpers import (
     build_correction,
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     post_lines,
 )
+from core.tests.helpers import get_error
 from erp.connectors import CONNECTOR_CLASSES
 from erp.tests.contract.conftest import bin_id, create_item, harness, other_bin_id
 
@@ -28,7 +28,7 @@ def item_id(create_item):
 
 
 @pytest.fixture
-def fields(bin_id, item_id):
+def line_fields(bin_id, item_id):
     return {"binId": bin_id, "itemId": item_id, "stockAsOf": timezone.now().isoformat()}
 
 
@@ -46,16 +46,16 @@ def api_client(anonymous_client, harness, bin_id, other_bin_id):
 
 
 @pytest.fixture(autouse=True)
-def book_count_of_20(api_client, fields):
-    assert get_outcomes(post_lines(api_client, build_count(20, **fields))) == ["booked"]
+def book_count_of_20(api_client, line_fields):
+    assert get_outcomes(post_lines(api_client, build_count(20, **line_fields))) == ["booked"]
 
 
 @pytest.mark.parametrize("booking_type", ["count", "transfer"])
 def test_line_whose_response_was_dropped_is_booked_once(
-    api_client, harness, fields, item_id, other_bin_id, booking_type
+    api_client, harness, line_fields, item_id, other_bin_id, booking_type
 ):
     target_bin_id = other_bin_id if booking_type == "transfer" else None
-    line = build_count(type=booking_type, targetBinId=target_bin_id, **fields)
+    line = build_count(type=booking_type, targetBinId=target_bin_id, **line_fields)
     initial_movement_count = harness.count_movements(item_id)
     harness.drop_submission_response()
     assert get_error(post_lines(api_client, line)) == (503, "outcome_pending")
@@ -64,26 +64,28 @@ def test_line_whose_response_was_dropped_is_booked_once(
     assert harness.count_movements(item_id) == initial_movement_count + 1
 
 
-def test_count_does_not_erase_a_pick(api_client, harness, fields, bin_id, item_id):
+def test_count_does_not_erase_a_pick(api_client, harness, line_fields, bin_id, item_id):
     harness.move_stock(bin_id, item_id, -5)
 
-    assert get_outcomes(post_lines(api_client, build_count(21, **fields))) == ["stock_moved"]
+    assert get_outcomes(post_lines(api_client, build_count(21, **line_fields))) == ["stock_moved"]
 
 
-def test_own_bookings_reject_no_count(api_client, fields, other_bin_id):
+def test_own_bookings_reject_no_count(api_client, line_fields, other_bin_id):
     response = post_lines(
         api_client,
-        build_transfer(targetBinId=other_bin_id, **fields),
-        build_count(**fields),
-        build_count(**fields | {"binId": other_bin_id}),
+        build_transfer(targetBinId=other_bin_id, **line_fields),
+        build_count(**line_fields),
+        build_count(**line_fields | {"binId": other_bin_id}),
     )
 
     assert get_outcomes(response) == ["booked"] * 3
 
 
-def test_corrections_keep_a_pick(api_client, harness, fields, bin_id, item_id):
+def test_corrections_keep_a_pick(api_client, harness, line_fields, bin_id, item_id):
     harness.move_stock(bin_id, item_id, -5)
 
-    post_lines(api_client, build_correction(20, 19, **fields), build_correction(19, 18, **fields))
+    post_lines(
+        api_client, build_correction(20, 19, **line_fields), build_correction(19, 18, **line_fields)
+    )
 
     assert harness.get_quantity(bin_id, item_id) == 13

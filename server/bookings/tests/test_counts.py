@@ -3,7 +3,8 @@ from decimal import Decimal
 import pytest
 
 from bookings.models import Booking
-from bookings.tests.helpers import build_count, get_error, get_outcomes, get_results, post_lines
+from bookings.tests.helpers import build_count, get_outcomes, get_results, post_lines
+from core.tests.helpers import get_error
 
 
 def test_count_sets_the_absolute_quantity(api_client, erp):

@@ -6,11 +6,11 @@ from bookings.models import Booking
 from bookings.tests.helpers import (
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     post_lines,
     post_with_fault,
 )
+from core.tests.helpers import get_error
 from erp.connectors.rest.connector import RestConnector
 from erp.errors import PermissionDeniedError, SessionExpiredError, UnavailableError
 

@@ -5,12 +5,12 @@ import pytest
 from bookings.tests.helpers import (
     backdate_bookings,
     build_count,
-    get_error,
     get_results,
     look_up_line,
     post_lines,
     post_with_fault,
 )
+from core.tests.helpers import get_error
 
 
 @pytest.mark.parametrize("bin_id", ["bin-B-07", "bin-C-01"], ids=["booked", "rejected"])

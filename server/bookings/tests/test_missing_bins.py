@@ -8,11 +8,11 @@ from django.db.models import F
 from bookings.tests.helpers import (
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     post_lines,
     post_with_fault,
 )
+from core.tests.helpers import get_error
 from inventory.models import Bin, Catalog
 
 

@@ -83,9 +83,7 @@ def test_transfer_announces_both_bins(api_client, imported_catalog):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_booking_succeeds_while_redis_is_down(api_client, settings, tmp_path, caplog):
-    settings.REDIS_URL = f"unix://{tmp_path}/missing.sock"
-
+def test_booking_succeeds_while_redis_is_down(api_client, unreachable_redis, caplog):
     response = post_lines(api_client, build_count())
 
     assert get_outcomes(response) == ["booked"]

@@ -1,4 +1,3 @@
-import time
 from datetime import timedelta
 
 import pytest
@@ -10,6 +9,7 @@ from bookings.models import Booking
 from bookings.tasks import reconcile_unknown_outcomes
 from bookings.tests.helpers import backdate_bookings
 from config import celery_app
+from core.tests.helpers import wait_until
 
 pytestmark = pytest.mark.usefixtures("pending_count")
 
@@ -84,8 +84,6 @@ def test_worker_runs_the_scheduled_task_from_redis(erp):
 
     with start_worker(celery_app, perform_ping_check=False, queues=["reconciliation"]):
         celery_app.send_task(schedule_entry["task"], queue="reconciliation")
-        deadline = time.monotonic() + 30
-        while unresolved.exists() and time.monotonic() < deadline:
-            time.sleep(0.05)
+        wait_until(lambda: not unresolved.exists())
 
     assert Booking.objects.get().state == "booked"

@@ -7,12 +7,12 @@ from bookings.tests.helpers import (
     backdate_bookings,
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     get_results,
     post_lines,
     post_with_fault,
 )
+from core.tests.helpers import get_error
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -8,12 +8,12 @@ from bookings.tests.helpers import (
     build_correction,
     build_count,
     build_transfer,
-    get_error,
     get_outcomes,
     get_results,
     post_lines,
     post_with_fault,
 )
+from core.tests.helpers import get_error
 from inventory.models import Bin, Item
 
 INVALID_LINES = {
@@ -51,7 +51,7 @@ INVALID_LINES = {
 
 MALFORMED_BATCHES = {
     "list": [],
-    "no batchId": {"lines": [build_count()]},
+    "malformed batchId": build_batch(build_count(), batchId="17"),
     "no lines": build_batch(),
     "201 lines": build_batch(*[build_count() for _ in range(201)]),
     "object for lines": build_batch() | {"lines": build_count()},
@@ -108,7 +108,7 @@ def test_optional_fields_may_be_absent(api_client):
     line = build_count()
     del line["stockAsOf"]
 
-    response = api_client.post("/bookings", {"batchId": str(uuid4()), "lines": [line]})
+    response = api_client.post("/bookings", {"lines": [line]})
 
     assert get_outcomes(response) == ["booked"]
 

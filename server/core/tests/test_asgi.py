@@ -11,10 +11,9 @@ from core.asgi import ApiHandler
 @pytest.mark.parametrize("parameters", [b"a*=unknown''%41", b"a*=1; a*0=2"])
 async def test_malformed_content_type_parameter_is_refused(parameters):
     headers = [(b"content-type", b"application/json; " + parameters)]
+    communicator = HttpCommunicator(ApiHandler(), "GET", "/health", headers=headers)
 
-    response = await HttpCommunicator(ApiHandler(), "GET", "/health", headers=headers).get_response(
-        10
-    )
+    response = await communicator.get_response(timeout=10)
 
     assert (response["status"], json.loads(response["body"])["code"]) == (400, "invalid_request")
 

@@ -1,16 +1,10 @@
-import socket
 from unittest.mock import Mock
 
 import pytest
 from django.db import connection
 from psycopg_pool import PoolTimeout
 
-
-@pytest.fixture
-def closed_port():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
+from core.tests.helpers import get_error
 
 
 @pytest.mark.django_db
@@ -21,9 +15,7 @@ def test_health_needs_no_token(anonymous_client):
 
 
 @pytest.mark.django_db
-def test_health_reports_a_redis_outage(anonymous_client, settings, closed_port):
-    settings.REDIS_URL = f"redis://127.0.0.1:{closed_port}"
-
+def test_health_reports_a_redis_outage(anonymous_client, unreachable_redis):
     response = anonymous_client.get("/health")
 
     assert (response.status_code, response.json()["message"]) == (503, "Redis is unavailable.")
@@ -38,4 +30,4 @@ def test_exhausted_connection_pool_is_a_503(api_client, monkeypatch, path):
         patcher.setattr(connection.pool, "getconn", Mock(side_effect=PoolTimeout))
         response = api_client.get(path)
 
-    assert (response.status_code, response.json()["code"]) == (503, "server_unavailable")
+    assert get_error(response) == (503, "server_unavailable")

@@ -1,9 +1,11 @@
 import pytest
 
+from core.tests.helpers import get_error
 
-def get_error(response):
+
+def parse_error_body(response):
     assert set(response.json()) == {"code", "message"}
-    return response.status_code, response.json()["code"]
+    return get_error(response)
 
 
 def post_login(client, body, content_type="application/json"):
@@ -28,7 +30,7 @@ def post_login(client, body, content_type="application/json"):
 def test_unprocessable_json_is_refused_in_any_field(anonymous_client, value):
     response = post_login(anonymous_client, b'{"unusedField": %b}' % value)
 
-    assert get_error(response) == (400, "invalid_request")
+    assert parse_error_body(response) == (400, "invalid_request")
     assert response.json()["message"].startswith("The JSON body is invalid")
 
 
@@ -40,7 +42,7 @@ def test_surrogate_pair_is_accepted(anonymous_client, db):
 
 @pytest.mark.parametrize("body", ["", "null", "7", '"text"', "[]"])
 def test_body_that_is_not_an_object_is_refused(anonymous_client, body):
-    assert get_error(post_login(anonymous_client, body)) == (400, "invalid_request")
+    assert parse_error_body(post_login(anonymous_client, body)) == (400, "invalid_request")
 
 
 def test_validation_error_names_the_field_in_camel_case(anonymous_client):
@@ -52,7 +54,7 @@ def test_validation_error_names_the_field_in_camel_case(anonymous_client):
 def test_oversized_body_is_refused(anonymous_client, settings):
     response = post_login(anonymous_client, " " * settings.DATA_UPLOAD_MAX_MEMORY_SIZE + "{}")
 
-    assert get_error(response) == (400, "invalid_request")
+    assert parse_error_body(response) == (400, "invalid_request")
     assert "too large" in response.json()["message"]
 
 
@@ -68,7 +70,7 @@ def test_oversized_body_is_refused(anonymous_client, settings):
 def test_other_content_type_is_refused(anonymous_client, content_type):
     response = post_login(anonymous_client, "{}", content_type)
 
-    assert get_error(response) == (415, "unsupported_media_type")
+    assert parse_error_body(response) == (415, "unsupported_media_type")
 
 
 @pytest.mark.parametrize(
@@ -77,7 +79,7 @@ def test_other_content_type_is_refused(anonymous_client, content_type):
 def test_accept_header_without_json_is_refused(anonymous_client, accept):
     response = anonymous_client.get("/health", headers={"Accept": accept})
 
-    assert get_error(response) == (406, "not_acceptable")
+    assert parse_error_body(response) == (406, "not_acceptable")
 
 
 @pytest.mark.parametrize(
@@ -96,13 +98,13 @@ def test_accept_header_with_json_is_accepted(anonymous_client, db, accept):
     ],
 )
 def test_unprocessable_url_is_refused(anonymous_client, path):
-    assert get_error(anonymous_client.get(path)) == (400, "invalid_request")
+    assert parse_error_body(anonymous_client.get(path)) == (400, "invalid_request")
 
 
 @pytest.mark.parametrize("path", ["/missing", "/health/", "/health?format=xml"])
 def test_unknown_url_is_not_found(anonymous_client, path):
-    assert get_error(anonymous_client.get(path)) == (404, "not_found")
+    assert parse_error_body(anonymous_client.get(path)) == (404, "not_found")
 
 
 def test_other_method_is_refused(anonymous_client):
-    assert get_error(anonymous_client.delete("/health")) == (405, "method_not_allowed")
+    assert parse_error_body(anonymous_client.delete("/health")) == (405, "method_not_allowed")

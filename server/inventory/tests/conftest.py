@@ -40,16 +40,6 @@ class CatalogClient:
 
 
 @pytest.fixture
-def session(create_session):
-    return create_session("operator")
-
-
-@pytest.fixture
-def warehouse(session):
-    return session.user.warehouses.get()
-
-
-@pytest.fixture
 def connector(session):
     with open_connector(session, timeout_seconds=60) as session_connector:
         yield session_connector

@@ -156,6 +156,7 @@ def test_newer_read_replaces_a_booking(connector, imported_catalog):
     assert get_stored_quantity() == 120
 
 
+@pytest.mark.full_seed
 def test_saving_200_booked_lines_takes_as_many_queries_as_2(imported_catalog):
     def count_queries(line_count):
         stock_bin = Bin.objects.get(code="B-07")

@@ -12,6 +12,7 @@ def use_small_pages(monkeypatch):
     monkeypatch.setattr(catalog_pages, "STOCKED_BINS_PER_PAGE", 20)
 
 
+@pytest.mark.full_seed
 def test_pages_add_up_to_the_stock_of_the_erp(use_small_pages, synchronized_client, erp):
     assert synchronized_client.stock == {
         bin_id: {item_id: float(quantity) for item_id, quantity in erp.stock[bin_id].items()}
@@ -20,12 +21,14 @@ def test_pages_add_up_to_the_stock_of_the_erp(use_small_pages, synchronized_clie
     }
 
 
+@pytest.mark.full_seed
 def test_pages_contain_each_item_once(use_small_pages, imported_catalog, catalog_client, erp):
     item_ids = [item["id"] for page in catalog_client.fetch_pages() for item in page["items"]]
 
     assert sorted(item_ids) == sorted(erp.items)
 
 
+@pytest.mark.full_seed
 def test_stock_never_arrives_before_its_items(use_small_pages, imported_catalog, catalog_client):
     while not catalog_client.stock:
         catalog_client.fetch_page()
@@ -33,6 +36,7 @@ def test_stock_never_arrives_before_its_items(use_small_pages, imported_catalog,
     assert len(catalog_client.items) == Item.objects.count()
 
 
+@pytest.mark.full_seed
 def test_remaining_count_is_the_size_of_the_later_pages(
     use_small_pages, imported_catalog, catalog_client
 ):

@@ -3,8 +3,9 @@ from decimal import Decimal
 
 import pglock
 import pytest
-from django.db import connection, transaction
+from django.db import transaction
 
+from core.tests.helpers import call_and_disconnect
 from inventory.items import import_items
 from inventory.models import Bin, Item
 from inventory.stock import save_booked_quantities
@@ -14,25 +15,19 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 @pytest.fixture
 def start_thread():
-    def call_and_disconnect(function, *arguments):
-        try:
-            function(*arguments)
-        finally:
-            connection.close()
-
     with ThreadPoolExecutor() as executor:
-        yield lambda *arguments: executor.submit(call_and_disconnect, *arguments)
+        yield lambda action: executor.submit(call_and_disconnect, action)
 
 
-def book_seven_bolts(bin_code):
+def save_booking_of_7(bin_code):
     quantities = {Item.objects.get(number="1001"): Decimal(7)}
     save_booked_quantities(Bin.objects.get(code=bin_code), quantities)
 
 
 def test_cursor_does_not_skip_a_change_that_commits_late(synchronized_client, start_thread):
     with transaction.atomic():
-        book_seven_bolts("B-07")
-        later_booking = start_thread(book_seven_bolts, "B-08")
+        save_booking_of_7("B-07")
+        later_booking = start_thread(lambda: save_booking_of_7("B-08"))
         # Without the version lock, the later booking commits first.
         wait([later_booking], timeout=0.5)
         start_thread(synchronized_client.fetch_pages).result()

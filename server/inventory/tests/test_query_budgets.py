@@ -11,6 +11,7 @@ import pytest
         ("/items?q=bolt&binId=bin-B-07", 7),
     ],
 )
+@pytest.mark.full_seed
 def test_list_stays_within_its_query_budget(
     lead_client, erp, imported_catalog, django_assert_max_num_queries, url, max_query_count
 ):

@@ -1,4 +1,3 @@
-import time
 from datetime import timedelta
 
 import pytest
@@ -7,6 +6,7 @@ from django.db.models import F
 from kombu.exceptions import OperationalError
 
 from config.celery import app as celery_app
+from core.tests.helpers import wait_until
 from inventory import tasks
 from inventory.models import BinStock, Catalog
 
@@ -89,10 +89,7 @@ def test_page_is_served_when_the_import_cannot_be_enqueued(
 
 @pytest.mark.django_db(transaction=True)
 def test_worker_imports_an_opened_warehouse_through_redis(catalog_client):
-    deadline = time.monotonic() + 60
-
     with start_worker(celery_app, perform_ping_check=False):
-        while catalog_client.fetch_page()["hasMore"] and time.monotonic() < deadline:
-            time.sleep(0.1)
+        wait_until(lambda: not catalog_client.fetch_page()["hasMore"])
 
     assert catalog_client.stock["bin-B-07"]["item-1001"] == 120

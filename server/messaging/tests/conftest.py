@@ -1,6 +1,3 @@
-import copy
-import socket
-
 import pytest
 from asgiref.testing import ApplicationCommunicator
 from channels.db import aclose_old_connections
@@ -20,18 +17,8 @@ class SocketClient(WebsocketCommunicator):
 
 
 @pytest.fixture
-def session(create_session):
-    return create_session("operator")
-
-
-@pytest.fixture
 def lead_session(create_session):
     return create_session("lead")
-
-
-@pytest.fixture
-def warehouse(lead_session):
-    return lead_session.user.warehouses.get(code="W01")
 
 
 @pytest.fixture
@@ -82,15 +69,3 @@ def open_socket(create_socket):
         return communicator
 
     return connect_communicator
-
-
-@pytest.fixture
-def unreachable_redis(settings):
-    # The port is reserved, but refuses connections because nothing listens on it.
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        settings.REDIS_URL = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
-        channel_layers = copy.deepcopy(settings.CHANNEL_LAYERS)
-        channel_layers["default"]["CONFIG"]["hosts"][0]["address"] = settings.REDIS_URL
-        settings.CHANNEL_LAYERS = channel_layers
-        yield

@@ -44,7 +44,9 @@ def test_changes_within_a_second_schedule_one_broadcast(schedule_broadcast, stoc
     for item in items:
         announce_stock_change(stock_bin, [item])
 
-    schedule_broadcast.assert_called_once_with((stock_bin.warehouse_id,), countdown=1, retry=False)
+    schedule_broadcast.assert_called_once_with(
+        (stock_bin.warehouse_id,), {}, countdown=1, retry=False
+    )
 
 
 def test_change_after_a_broadcast_schedules_another(schedule_broadcast, stock_bin, items):

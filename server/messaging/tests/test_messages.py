@@ -7,6 +7,7 @@ from django.conf import settings
 from django.utils import timezone
 from redis import RedisError
 
+from core.tests.helpers import get_error
 from messaging.messages import post_message
 from messaging.models import Message
 from messaging.serializers import NewMessageSerializer
@@ -42,7 +43,7 @@ def test_post_returns_the_message(send_message, warehouse, lead_session):
 def test_operator_cannot_post(send_message, api_client):
     response = send_message(api_client)
 
-    assert (response.status_code, response.json()["code"]) == (403, "lead_required")
+    assert get_error(response) == (403, "lead_required")
 
 
 def test_lead_cannot_post_to_an_unassigned_warehouse(send_message, lead_session, warehouse):
@@ -50,7 +51,7 @@ def test_lead_cannot_post_to_an_unassigned_warehouse(send_message, lead_session,
 
     response = send_message()
 
-    assert (response.status_code, response.json()["code"]) == (403, "permission_denied")
+    assert get_error(response) == (403, "permission_denied")
 
 
 @pytest.mark.parametrize("case", TEXT_CASES, ids=lambda case: case["name"])

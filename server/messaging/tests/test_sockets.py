@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import Mock, patch
 
 import pytest
 from asgiref.sync import sync_to_async
@@ -8,7 +8,7 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from accounts.models import Tenant, UserSession
-from accounts.sign_in import end_session
+from accounts.sign_out import end_session
 from accounts.tokens import issue_token
 from inventory.models import Warehouse
 from messaging import consumers
@@ -139,11 +139,14 @@ async def test_sign_out_keeps_the_socket_of_another_device(
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "later"}
 
 
-async def test_expiry_closes_the_socket_before_the_next_heartbeat(open_socket, session, warehouse):
-    session.expires_at = timezone.now() + timedelta(seconds=3)
-    await session.asave()
-
+async def test_expiry_closes_the_socket_before_the_next_heartbeat(
+    open_socket, session, warehouse, monkeypatch
+):
+    time_before_expiry = session.expires_at - timedelta(seconds=0.2)
+    monkeypatch.setattr(consumers, "timezone", Mock(now=lambda: time_before_expiry))
     socket = await open_socket(session, warehouse)
+
+    await UserSession.objects.aupdate(expires_at=timezone.now())
 
     assert await receive_close_code(socket) == 4401
 

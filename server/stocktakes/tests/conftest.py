@@ -6,8 +6,8 @@ from stocktakes.tasks import broadcast_bin_changes, create_report, mail_report
 
 
 @pytest.fixture(autouse=True)
-def warehouse(imported_catalog):
-    return imported_catalog
+def require_catalog(imported_catalog):
+    """Every stock-take test needs the bins and the stock of W01."""
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from bookings.tests.helpers import build_count, get_error
+from bookings.tests.helpers import build_count
+from core.tests.helpers import get_error
 from stocktakes.tests.helpers import REPORT_FORMAT, WAREHOUSE_ID, WAREHOUSE_URL, book_lines
 
 RECOUNT = {"warehouseId": WAREHOUSE_ID, "countId": str(uuid4()), "text": "Recount"}

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import pytest
 from django.db.models import F
 from django.utils import timezone
 
@@ -39,6 +40,7 @@ def test_line_counted_to_zero_stays_counted(api_client):
     assert get_line_counts(api_client, "B-07") == (1, 5)
 
 
+@pytest.mark.full_seed
 def test_tracked_item_does_not_keep_a_bin_unfinished(api_client):
     count_bin(api_client, "C-05")
 

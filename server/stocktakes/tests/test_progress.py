@@ -1,6 +1,7 @@
 import pytest
 
-from bookings.tests.helpers import build_correction, build_count, get_error
+from bookings.tests.helpers import build_correction, build_count
+from core.tests.helpers import get_error
 from stocktakes.tests.helpers import (
     WAREHOUSE_URL,
     book_lines,
@@ -80,6 +81,7 @@ def test_correction_of_the_previous_count_is_left_out(lead_client):
     assert list_differences(lead_client) == []
 
 
+@pytest.mark.full_seed
 def test_pages_reach_every_difference_once(lead_client, warehouse):
     insert_shortages(warehouse, line_count=100)
 
@@ -93,6 +95,7 @@ def test_pages_reach_every_difference_once(lead_client, warehouse):
 @pytest.mark.parametrize(
     ("path", "query_count"), [("count", 16), ("count/differences", 5), ("bin-statuses", 17)]
 )
+@pytest.mark.full_seed
 def test_query_count_is_fixed(
     lead_client, warehouse, django_assert_num_queries, line_count, path, query_count
 ):

@@ -1,6 +1,7 @@
 import pytest
 
-from bookings.tests.helpers import build_correction, build_count, get_error
+from bookings.tests.helpers import build_correction, build_count
+from core.tests.helpers import get_error
 from stocktakes.tests.helpers import (
     book_lines,
     get_json,

@@ -13,7 +13,8 @@ from kombu.exceptions import OperationalError
 
 from accounts.models import User
 from bookings.models import Booking
-from bookings.tests.helpers import build_correction, build_count, build_transfer, get_error
+from bookings.tests.helpers import build_correction, build_count, build_transfer
+from core.tests.helpers import get_error
 from inventory.models import Item
 from stocktakes.tasks import create_report
 from stocktakes.tests.helpers import (
@@ -168,6 +169,7 @@ def test_unavailable_queue_is_reported(lead_client):
 
 
 @pytest.mark.parametrize("line_count", [2, 200])
+@pytest.mark.full_seed
 def test_query_count_is_fixed(warehouse, get_mail, django_assert_num_queries, line_count):
     insert_shortages(warehouse, line_count)
 

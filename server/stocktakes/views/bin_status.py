@@ -8,16 +8,18 @@ from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
 from core.serializers import describe_errors
+from core.validation import parse_body, parse_query
+from core.views import LargeResponseView
 from inventory.access import get_permitted_bin, get_permitted_warehouse
-from inventory.views import LargeResponseView, parse_query
 from stocktakes.bin_statuses import get_warehouse_statuses
+from stocktakes.presence import delete_presence, save_presence
 from stocktakes.serializers import (
     BinStatusesSerializer,
     BinStatusQuerySerializer,
     EmptyBinConfirmationSerializer,
     PresenceSerializer,
 )
-from stocktakes.services import confirm_empty_bin, delete_presence, save_presence
+from stocktakes.services import confirm_empty_bin
 
 
 class BinStatusListView(LargeResponseView):
@@ -41,10 +43,9 @@ class EmptyBinConfirmationView(APIView):
     )
     def post(self, request: AuthenticatedRequest, bin_id: str) -> Response:
         """Confirm that a bin without stock is empty. Nothing is booked in the ERP."""
-        serializer = EmptyBinConfirmationSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        stock_bin = get_permitted_bin(request.user, bin_id)
-        confirm_empty_bin(request.user, stock_bin, serializer.validated_data["as_of"])
+        fields = parse_body(request, EmptyBinConfirmationSerializer)
+        stock_bin = get_permitted_bin(request.auth, bin_id)
+        confirm_empty_bin(request.user, stock_bin, fields["as_of"])
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
@@ -56,9 +57,8 @@ class PresenceView(APIView):
     )
     def put(self, request: AuthenticatedRequest) -> Response:
         """Show this session's user as counting a bin, for the next 150 seconds."""
-        serializer = PresenceSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        stock_bin = get_permitted_bin(request.user, serializer.validated_data["bin_id"])
+        fields = parse_body(request, PresenceSerializer)
+        stock_bin = get_permitted_bin(request.auth, fields["bin_id"])
         save_presence(request.auth, stock_bin)
         return Response(status=HTTPStatus.NO_CONTENT)
 

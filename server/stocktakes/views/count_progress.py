@@ -9,11 +9,12 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from accounts.permissions import IsLead
 from core.serializers import describe_errors
+from core.validation import parse_body, parse_query
 from inventory.access import get_permitted_warehouse
-from inventory.views import parse_query
 from stocktakes.current_count import get_current_count
 from stocktakes.differences import get_difference_page
 from stocktakes.progress import get_progress
+from stocktakes.report_requests import request_report
 from stocktakes.serializers import (
     CountProgressSerializer,
     DifferencePageSerializer,
@@ -21,7 +22,7 @@ from stocktakes.serializers import (
     RecountSerializer,
     ReportSerializer,
 )
-from stocktakes.services import request_recount, request_report, start_count
+from stocktakes.services import request_recount, start_count
 
 ERROR_RESPONSES = describe_errors(401, 403, 404)
 
@@ -70,9 +71,7 @@ class RecountListView(LeadView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Flag a line for a recount and send the shift a message. A repeat does nothing."""
-        serializer = RecountSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        fields = serializer.validated_data
+        fields = parse_body(request, RecountSerializer)
         warehouse = get_permitted_warehouse(request.user, fields["warehouse_id"])
         request_recount(request.user, warehouse, fields["count_id"], fields["text"])
         return Response(status=HTTPStatus.NO_CONTENT)
@@ -86,8 +85,7 @@ class ReportView(LeadView):
     )
     def post(self, request: AuthenticatedRequest, warehouse_id: str) -> Response:
         """Mail the current count as a CSV file to the lead's address in the ERP."""
-        serializer = ReportSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
+        fields = parse_body(request, ReportSerializer)
         warehouse = get_permitted_warehouse(request.user, warehouse_id)
-        recipient = request_report(request.auth, warehouse, serializer.validated_data)
+        recipient = request_report(request.auth, warehouse, fields)
         return Response({"recipient": recipient}, HTTPStatus.ACCEPTED)

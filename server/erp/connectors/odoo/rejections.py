@@ -7,13 +7,11 @@ from uuid import UUID
 
 from erp.connectors.odoo.errors import RefusedError
 from erp.errors import PermissionDeniedError
-from erp.values import STALE_STOCK_CODE, ErpBookingLine, ErpRejection
+from erp.values import REJECTED_CODE, STALE_STOCK_CODE, ErpBookingLine, ErpRejection
 
 logger = logging.getLogger(__name__)
 
 Rejections = dict[UUID, ErpRejection]
-
-REJECTED_CODE = "erp_rejected"
 
 STALE_STOCK = ErpRejection(STALE_STOCK_CODE, "The stock changed in Odoo during the booking.")
 # This code makes the caller submit the line again.

@@ -9,6 +9,7 @@ from uuid import UUID
 from erp.connectors.rest.json_object import JsonObject, MalformedResponseError
 from erp.units import normalize_unit
 from erp.values import (
+    REJECTED_CODE,
     STALE_STOCK_CODE,
     ErpBarcode,
     ErpBin,
@@ -141,5 +142,5 @@ def parse_result(result: JsonObject) -> ErpConfirmation | ErpRejection:
     error = result.get_object("error")
     code = error.get_text("code")
     return ErpRejection(
-        code if code in SPECIFIC_REJECTION_CODES else "erp_rejected", error.get_text("message")
+        code if code in SPECIFIC_REJECTION_CODES else REJECTED_CODE, error.get_text("message")
     )

@@ -4,8 +4,8 @@ from decimal import Decimal
 
 import pytest
 
+from erp.tests.contract.helpers import generate_code
 from erp.tests.contract.rest_harness import open_rest_harness
-from erp.tests.contract.support import generate_code
 from erp.tests.odoo.factories import ODOO_HARNESS_FACTORIES
 
 # Each value returns a context manager that yields an `ErpHarness`, or skips the test.

@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from dev.fake_erp.model import FakeErp
 from dev.fake_erp.records import Barcode
 from dev.fake_erp.server import FakeErpServer
-from dev.seed.warehouse import add_warehouse_data
+from dev.seed.warehouse import add_base_data
 from dev.stack.certificates import CA_FILE
 from erp.connectors.rest.connector import RestConnector
 from erp.tests.contract.harness import ErpHarness
@@ -11,7 +11,7 @@ from erp.tests.contract.harness import ErpHarness
 
 @contextmanager
 def open_rest_harness():
-    with FakeErpServer(FakeErp(add_warehouse_data)).serve_in_background() as server:
+    with FakeErpServer(FakeErp(add_base_data)).serve_in_background() as server:
         yield RestHarness(server)
 
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
-from erp.tests.contract.support import generate_code
+from erp.tests.contract.helpers import generate_code
 from erp.values import ErpBarcode, ErpItem, ErpStock
 
 

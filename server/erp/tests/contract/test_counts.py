@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 from erp.values import STALE_STOCK_CODE, ErpConfirmation, ErpRejection
 
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from erp.errors import OutcomeUnknownError
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 
 
 @pytest.fixture(params=["count", "count_without_difference", "correction", "transfer"])

@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 
 
 def list_recent_movements(connector, bin_id, item_id):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from erp.errors import InvalidCredentialsError, SessionExpiredError
-from erp.tests.contract.support import generate_code, submit_line
+from erp.tests.contract.helpers import generate_code, submit_line
 
 
 def test_server_info_has_the_current_time_without_a_session(harness):

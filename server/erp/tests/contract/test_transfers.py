@@ -1,6 +1,6 @@
 import pytest
 
-from erp.tests.contract.support import submit_line
+from erp.tests.contract.helpers import submit_line
 from erp.values import ErpConfirmation, ErpRejection
 
 

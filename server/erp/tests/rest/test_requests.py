@@ -10,6 +10,7 @@ from erp import errors
 from erp.values import ErpRejection
 
 
+@pytest.mark.full_seed
 def test_items_are_read_across_pages(erp, connector, monkeypatch):
     monkeypatch.setattr(catalog_routes, "PAGE_SIZE", 150)
 
@@ -17,6 +18,7 @@ def test_items_are_read_across_pages(erp, connector, monkeypatch):
     assert erp.requests.count("GET /items") == 3
 
 
+@pytest.mark.full_seed
 def test_long_id_filter_is_split_into_requests(erp, connector):
     item_ids = list(erp.items)[:250]
 
@@ -26,6 +28,7 @@ def test_long_id_filter_is_split_into_requests(erp, connector):
     assert erp.requests.count("GET /items") == 3
 
 
+@pytest.mark.full_seed
 def test_movements_of_several_requests_are_oldest_first(erp, connector):
     since = datetime.now(UTC)
     references = [erp.add_movement("B-07", number, 1).reference for number in ("1300", "1001")]

@@ -6,8 +6,8 @@ from dev.fake_erp.model import FakeErp
 from dev.fake_erp.state_file import load_state, save_state
 from dev.seed.warehouse import add_warehouse_data
 from erp.http import send_request
+from erp.tests.contract.helpers import submit_line
 from erp.tests.contract.rest_harness import RestHarness
-from erp.tests.contract.support import submit_line
 
 PICK = {"binCode": "B-07", "itemNumber": "1001", "quantityChange": -5}
 

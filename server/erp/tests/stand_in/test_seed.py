@@ -25,6 +25,7 @@ def generate_erp(sizes):
         ("D-12", {}),
     ],
 )
+@pytest.mark.full_seed
 def test_fixed_bin_has_its_documented_contents(erp, bin_code, expected_contents):
     assert get_bin_contents(erp, bin_code) == expected_contents
 
