@@ -30,13 +30,18 @@ const TONE_ICONS = {
 
 function ToastCard({ tone, icon = TONE_ICONS[tone], text, detail, onPress }) {
   const styles = useStyles();
+  const { isHandheld } = useLayout();
   const backgroundColor = getContainerColor(useColors(), tone);
 
   return (
     <Touchable
       role="alert"
       onPress={onPress}
-      style={[styles.toast, { backgroundColor }]}
+      style={[
+        styles.toast,
+        isHandheld && styles.belowTitleBar,
+        { backgroundColor },
+      ]}
     >
       <Icon name={icon} color={tone} />
       <View style={styles.texts}>
@@ -65,7 +70,6 @@ export function ToastHost() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { isHandheld } = useLayout();
   const toast = useSelector(selectToast);
 
   const presentToast = useEffectEvent(
@@ -94,7 +98,7 @@ export function ToastHost() {
     <Toast
       type="card"
       config={TOAST_CONFIG}
-      topOffset={insets.top + (isHandheld ? sizes.mainControl : spacing.xs)}
+      topOffset={insets.top + spacing.xs}
     />
   );
 }
@@ -113,5 +117,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
+  belowTitleBar: { marginTop: sizes.mainControl },
   texts: { flex: 1 },
 }));

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
 import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
+import { createStyleHook, radii, sizes } from '../theme';
 import { useCameraStatus } from './useCameraStatus';
 
 /** Opens and closes a `CameraPanel`. `isMain` is for a footer that has no other button. */
@@ -14,13 +16,14 @@ export function CameraButton({
   style,
 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { camera } = useServices();
   const { isHandheld } = useLayout();
   const isDenied = useCameraStatus() === 'denied';
 
   function getButtonProps() {
     if (isOpen) {
-      return { icon: isMain && 'close', label: t('stockTake.closeCamera') };
+      return { icon: isMain && 'close', label: t('scanner.closeCamera') };
     }
     if (isDenied) {
       return {
@@ -29,9 +32,24 @@ export function CameraButton({
         onPress: () => camera.openSettings(),
       };
     }
-    return isMain
-      ? { icon: 'barcode-scan', label, variant: 'primary' }
-      : { icon: !isHandheld && 'barcode-scan', label };
+    return {
+      icon: 'barcode-scan',
+      label,
+      variant: isMain ? 'primary' : 'secondary',
+    };
+  }
+
+  // Beside another button, a handheld has room for an icon only. The panel explains a denied permission.
+  if (isHandheld && !isMain) {
+    const icon = isDenied ? 'camera-off-outline' : 'barcode-scan';
+    return (
+      <IconButton
+        icon={isOpen ? 'close' : icon}
+        label={isOpen ? t('scanner.closeCamera') : label}
+        onPress={onToggle}
+        style={styles.roundButton}
+      />
+    );
   }
 
   return (
@@ -43,3 +61,12 @@ export function CameraButton({
     />
   );
 }
+
+const useStyles = createStyleHook(colors => ({
+  roundButton: {
+    width: sizes.mainControl,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: radii.round,
+  },
+}));

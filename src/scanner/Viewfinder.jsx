@@ -60,7 +60,13 @@ export function Viewfinder({ hint, isPermitted }) {
       )}
       <View style={[styles.guides, isHandheld && styles.lowGuides]}>
         <View style={styles.frame} />
-        <Text variant="label" color="onHeader" style={styles.hint}>
+        <Text
+          variant="label"
+          color="onHeader"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.hint}
+        >
           {hint}
         </Text>
       </View>

@@ -93,6 +93,6 @@ const useStyles = createStyleHook(colors => ({
     minHeight: sizes.mainControl,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   leadingTitle: { paddingLeft: spacing.md },
 }));

@@ -17,6 +17,7 @@ import {
 import { createStyleHook, radii, shadows, sizes, spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Overlay } from '../Overlay';
 import { SectionTitle } from '../SectionTitle';
 import { Text } from '../Text';
@@ -83,7 +84,17 @@ export function Menu({ onClose }) {
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.content}
         >
-          <SectionTitle>{t('menu.countSection')}</SectionTitle>
+          <View style={styles.heading}>
+            <SectionTitle>{t('menu.countSection')}</SectionTitle>
+            {/* On a handheld the card leaves too little of the scrim to tap. */}
+            {isHandheld && (
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            )}
+          </View>
           {renderEntry(
             homeRouteName,
             'clipboard-list-outline',
@@ -132,6 +143,7 @@ const useStyles = createStyleHook(colors => ({
     boxShadow: shadows.floating,
   },
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  heading: { flexDirection: 'row', justifyContent: 'space-between' },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -83,6 +83,6 @@ const useStyles = createStyleHook(colors => ({
   },
   cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   cell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
-  stackedCell: { minWidth: '33%' },
+  stackedCell: { minWidth: '33%', paddingLeft: spacing.md },
   fill: { flex: 1 },
 }));

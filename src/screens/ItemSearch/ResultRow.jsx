@@ -5,13 +5,14 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 
-function StockText({ systemQty, unit }) {
+function StockText({ systemQty, unit, style }) {
   const { t } = useTranslation();
   const { formatNumber, formatUnit } = useFormatters();
 
   return (
-    <Text variant="secondary" color="textSecondary" style={styles.stock}>
+    <Text variant="secondary" color="textSecondary" style={style}>
       {systemQty === 0 ? (
         t('itemSearch.notInBin')
       ) : (
@@ -29,15 +30,30 @@ function StockText({ systemQty, unit }) {
 
 /** `systemQty` is the item's stock in the current bin, or null if it is unknown. */
 export function ResultRow({ item, systemQty, ...rowProps }) {
+  const { isHandheld } = useLayout();
+  const stockText = systemQty !== null && (
+    <StockText
+      systemQty={systemQty}
+      unit={item.unit}
+      style={!isHandheld && styles.stock}
+    />
+  );
+
   return (
     <ListRow
       title={item.description}
-      subtitle={item.number}
+      subtitle={
+        isHandheld && stockText ? (
+          <>
+            {item.number} · {stockText}
+          </>
+        ) : (
+          item.number
+        )
+      }
       trailing={
         <>
-          {systemQty !== null && (
-            <StockText systemQty={systemQty} unit={item.unit} />
-          )}
+          {!isHandheld && stockText}
           <Icon name={systemQty ? 'chevron-right' : 'plus-circle-outline'} />
         </>
       }

@@ -12,6 +12,8 @@ import { spacing } from '../../theme';
 import { BinOptionRow } from './BinOptionRow';
 import { useBinCode } from './useBinCode';
 
+const MAX_SINGLE_LINE_LENGTH = 7;
+
 /** `source` and `target` are `TransferSide`s, and `target` is null until it is chosen. */
 export function TransferBins({ item, form, source, target, onChooseBin }) {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export function TransferBins({ item, form, source, target, onChooseBin }) {
     ) : (
       <SectionTitle>{title}</SectionTitle>
     );
-  const getRowProps = subtitle => isHandheld && { subtitle };
+  const getRowProps = subtitle => isHandheld && { subtitle, leading: null };
 
   return (
     <>
@@ -72,15 +74,21 @@ function QuantityChange({ side }) {
   const { formatNumber } = useFormatters();
   const currentQty = formatNumber(side.currentQty);
   const newQty = formatNumber(side.newQty);
+  const isLong = currentQty.length + newQty.length > MAX_SINGLE_LINE_LENGTH;
 
   return (
     <Text
       aria-label={t('moveStock.quantityChange', { currentQty, newQty })}
+      variant={isLong ? 'secondary' : 'body'}
       color="textSecondary"
       style={styles.change}
     >
-      {`${currentQty} → `}
-      <Text variant="button" color={side.newQty < 0 ? 'error' : 'text'}>
+      {currentQty}
+      {isLong ? '\n→ ' : ' → '}
+      <Text
+        variant={isLong ? 'label' : 'button'}
+        color={side.newQty < 0 ? 'error' : 'text'}
+      >
         {newQty}
       </Text>
     </Text>
@@ -116,5 +124,5 @@ function CountedInTargetRow({ form }) {
 
 const styles = StyleSheet.create({
   gap: { height: spacing.sm },
-  change: { maxWidth: '36%', textAlign: 'right' },
+  change: { textAlign: 'right' },
 });

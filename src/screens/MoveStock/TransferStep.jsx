@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { useBookingSubmission } from '../../components/bookings/useBookingSubmission';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { contentStyles } from '../../components/contentStyles';
 import { KeypadSheet } from '../../components/quantity/KeypadSheet';
 import { Screen } from '../../components/Screen';
@@ -22,6 +21,7 @@ import {
 } from '../../store/counts/transferSelectors';
 import { showToast } from '../../store/feedback/slice';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
+import { spacing } from '../../theme';
 import { BinSheet } from './BinSheet';
 import { LargeCountsSheet } from './LargeCountsSheet';
 import { OtherLocations } from './OtherLocations';
@@ -127,7 +127,7 @@ export function TransferStep({
 
   return (
     <Screen
-      // On a handheld, the target's row is outside the viewport.
+      // On a handheld, the target's row can be outside the viewport.
       title={
         isHandheld && target !== null
           ? `${sourceBinCode} → ${targetBinCode}`
@@ -136,12 +136,13 @@ export function TransferStep({
       onBack={onClose}
       sheet={renderSheet()}
       footer={
-        <ButtonRow>
+        <View style={styles.buttons}>
           {isCameraEnabled && (
             <CameraButton
               label={t('moveStock.scanBin')}
               isOpen={isCameraOpen}
               onToggle={onToggleCamera}
+              style={styles.button}
             />
           )}
           <Button
@@ -151,8 +152,9 @@ export function TransferStep({
             isBusy={isSaving}
             disabled={values.quantity === 0 || error !== null}
             onPress={requestTransfer}
+            style={styles.button}
           />
-        </ButtonRow>
+        </View>
       }
     >
       {countedSides.map(side => (
@@ -196,3 +198,8 @@ export function TransferStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

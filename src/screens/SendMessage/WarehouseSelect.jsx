@@ -45,5 +45,5 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -11,6 +11,7 @@ import { getRowPosition, ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { sortNaturally } from '../../domain/naturalOrder';
 import { normalizeSearchText } from '../../domain/searchText';
+import { useLayout } from '../../hooks/useLayout';
 import { selectCurrentWarehouseId } from '../../store/warehouses/selectors';
 import { spacing } from '../../theme';
 
@@ -25,21 +26,27 @@ function searchWarehouses(warehouses, query) {
 
 export function WarehouseList({ warehouses, onSelect }) {
   const { t } = useTranslation();
+  const { isHandheld } = useLayout();
   const [query, setQuery] = useState('');
   const lastUsedId = useSelector(selectCurrentWarehouseId);
   const matches = searchWarehouses(warehouses, query);
 
   function renderWarehouse({ item: { id, code, name }, index }) {
     const isLastUsed = id === lastUsedId;
+    const hasBadge = isLastUsed && !isHandheld;
     return (
       <ListRow
         title={name}
-        subtitle={code}
+        subtitle={
+          isLastUsed && isHandheld
+            ? `${code} · ${t('warehousePicker.lastUsed')}`
+            : code
+        }
         leading={
           <IconTile icon="warehouse" tone={isLastUsed ? 'info' : 'neutral'} />
         }
         trailing={
-          isLastUsed && (
+          hasBadge && (
             <View style={styles.badge}>
               <Badge
                 tone="info"
@@ -49,7 +56,7 @@ export function WarehouseList({ warehouses, onSelect }) {
             </View>
           )
         }
-        hasChevron={!isLastUsed}
+        hasChevron={!hasBadge}
         onPress={() => onSelect(id)}
         {...getRowPosition(index, matches.length)}
       />

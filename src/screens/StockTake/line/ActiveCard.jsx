@@ -36,7 +36,7 @@ export function ActiveCard({ item, onHeightChange }) {
               <LineBadge item={item} line={line} />
             </View>
           </View>
-          <View style={styles.row}>
+          <View style={styles.details}>
             <LineDetails item={item} line={line} />
             <LineDifference line={line} />
           </View>
@@ -72,6 +72,7 @@ export function ActiveCard({ item, onHeightChange }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flex: 1, paddingTop: 2 },
   // The width fits every badge, so that a new state does not wrap the title differently.
   badge: { minWidth: 118, alignItems: 'flex-end' },
