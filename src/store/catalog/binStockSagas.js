@@ -9,7 +9,7 @@ import { matchPushEvent } from '../push/actions';
 import { selectCanCallServer } from '../session/selectors';
 import { startSession } from '../session/slice';
 import { selectCurrentBinId } from '../warehouses/selectors';
-import { selectItemsById, selectStockAsOf } from './selectors';
+import { selectBinStock, selectItemsById, selectStockAsOf } from './selectors';
 import {
   patchBinStock,
   refreshBinStock,
@@ -68,11 +68,23 @@ function selectApplicablePatches(state, patches) {
   });
 }
 
+// The device's own booking is also pushed, usually after the device has read the bin again.
+function selectIsCurrentBinChanged(state, patches) {
+  const currentBinId = selectCurrentBinId(state);
+  const quantities = selectBinStock(state, currentBinId)?.quantities;
+  return patches
+    .filter(({ binId }) => binId === currentBinId)
+    .flatMap(({ lines }) => lines)
+    .some(
+      ({ itemId, systemQty }) => systemQty !== (quantities?.get(itemId) ?? 0),
+    );
+}
+
 function* handleBinsChanged({ payload: { stock: patches } }) {
+  const isCurrentBinChanged = yield select(selectIsCurrentBinChanged, patches);
   yield put(patchBinStock(yield select(selectApplicablePatches, patches)));
-  const currentBinId = yield select(selectCurrentBinId);
-  if (patches.some(({ binId }) => binId === currentBinId)) {
-    yield put(refreshBinStock(currentBinId));
+  if (isCurrentBinChanged) {
+    yield call(refreshCurrentBin);
   }
 }
 

@@ -127,3 +127,12 @@ test('a pushed line of the open bin reads the bin again', async () => {
     new Date().toISOString(),
   );
 });
+
+test('a pushed quantity that the open bin already has causes no request', async () => {
+  const device = await startDevice();
+  const requestCount = device.server.listRequests(STOCK_ROUTE).length;
+
+  await pushBoltQuantity(device, BIN_B07, 120);
+
+  expect(device.server.listRequests(STOCK_ROUTE)).toHaveLength(requestCount);
+});
