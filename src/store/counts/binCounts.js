@@ -35,7 +35,7 @@ export function getBinKey({ ownerKey, binId }) {
   return `${ownerKey}/${encodeURIComponent(binId)}`;
 }
 
-function getPartitionIndex(itemId) {
+export function getPartitionIndex(itemId) {
   let hash = 0;
   for (let index = 0; index < itemId.length; index++) {
     hash = (hash * 11 + itemId.charCodeAt(index)) % PARTITION_COUNT;

@@ -4,7 +4,7 @@ import { sortNaturally } from '../../domain/naturalOrder';
 import { selectItemsById } from '../catalog/selectors';
 import { selectLatestBookingsByCountId } from '../outbox/selectors';
 import { selectCurrentBinId } from '../warehouses/selectors';
-import { findLine } from './binCounts';
+import { findLine, getPartitionIndex } from './binCounts';
 import { buildLineView, hasDifference } from './lineView';
 import { selectActiveItemId, selectBinCounts } from './selectors';
 import { selectSystemQuantities } from './stockSelectors';
@@ -17,8 +17,8 @@ const selectCurrentQuantities = state =>
 function summarizePartition(lines, quantities, bookings, itemsById) {
   const summary = {
     stateCounts: { uncounted: 0, counted: 0, queued: 0, booked: 0, failed: 0 },
-    countedItemIds: [],
-    differingItemIds: [],
+    countedItemIds: new Set(),
+    differingItemIds: new Set(),
     depletedItemIds: [],
     missingItems: [],
   };
@@ -26,10 +26,10 @@ function summarizePartition(lines, quantities, bookings, itemsById) {
     const view = buildLineView(line.itemId, line, quantities, bookings);
     summary.stateCounts[view.state] += 1;
     if (view.state !== 'uncounted') {
-      summary.countedItemIds.push(line.itemId);
+      summary.countedItemIds.add(line.itemId);
     }
     if (hasDifference(view)) {
-      summary.differingItemIds.push(line.itemId);
+      summary.differingItemIds.add(line.itemId);
     }
     if (line.addedAt === null && !quantities.has(line.itemId)) {
       summary.depletedItemIds.push(line.itemId);
@@ -127,8 +127,8 @@ export const selectBinSummary = createSelector(
       summaries.reduce((total, summary) => total + getCount(summary), 0);
     return {
       lineCount: itemIds.length,
-      countedCount: sumCounts(summary => summary.countedItemIds.length),
-      differenceCount: sumCounts(summary => summary.differingItemIds.length),
+      countedCount: sumCounts(summary => summary.countedItemIds.size),
+      differenceCount: sumCounts(summary => summary.differingItemIds.size),
       unbookedCount: sumCounts(summary => summary.stateCounts.counted),
       queuedCount: sumCounts(summary => summary.stateCounts.queued),
       failedCount: sumCounts(summary => summary.stateCounts.failed),
@@ -136,30 +136,29 @@ export const selectBinSummary = createSelector(
   },
 );
 
-function createRowPredicate(filter, summaries) {
-  if (filter === 'uncounted') {
-    const countedIds = new Set(
-      summaries.flatMap(summary => summary.countedItemIds),
-    );
-    return itemId => !countedIds.has(itemId);
-  }
-  const differingIds = new Set(
-    summaries.flatMap(summary => summary.differingItemIds),
-  );
-  return itemId => differingIds.has(itemId);
-}
+const ROW_PREDICATES = {
+  uncounted: (summary, itemId) => !summary.countedItemIds.has(itemId),
+  differences: (summary, itemId) => summary.differingItemIds.has(itemId),
+};
+
+const selectRowPartitionIndexes = createSelector(selectRowItemIds, itemIds =>
+  itemIds.map(getPartitionIndex),
+);
 
 const selectMatchingItemIds = createSelector(
   [
     selectRowItemIds,
+    selectRowPartitionIndexes,
     selectPartitionSummaries,
     selectActiveItemId,
-    (_state, filter) => filter,
+    (_state, filter) => ROW_PREDICATES[filter],
   ],
-  (itemIds, summaries, activeItemId, filter) => {
-    const isMatch = createRowPredicate(filter, summaries);
-    return itemIds.filter(itemId => itemId === activeItemId || isMatch(itemId));
-  },
+  (itemIds, partitionIndexes, summaries, activeItemId, isMatch) =>
+    itemIds.filter(
+      (itemId, rowIndex) =>
+        itemId === activeItemId ||
+        isMatch(summaries[partitionIndexes[rowIndex]], itemId),
+    ),
   STABLE_LIST_OPTIONS,
 );
 
