@@ -6,9 +6,9 @@ test('Stock-take and Booking review', async ({ app, erp }) => {
   await app.openBin();
   await app.captureState('stock-take-uncounted', 'stockTake.states.uncounted');
 
-  await app.bookItem('1001', 120);
   await app.countItem('1033', 18);
   await app.countItem('1014', 252.5);
+  await app.bookItem('1001', 120);
   for (let index = 0; index < 3; index++) {
     await app.scanCode(packBarcode);
   }

@@ -56,7 +56,7 @@ test('Count progress and recount', async ({ app, openOtherApp }) => {
   await leadApp.pressButton('sendMessage.send');
   await app.page.getByText(MESSAGE).waitFor();
   await app.captureState('stock-take-message', 'notifications.messageFrom');
-  await app.dismissToast();
+  await app.page.getByText(MESSAGE).waitFor({ state: 'hidden' });
   await leadApp.dismissToast();
   await leadApp.pressButton('common.back');
   await leadApp.pressRow(/^A-02/);

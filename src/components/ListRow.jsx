@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyleHook, radii, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useRowFrameStyle } from './useRowFrameStyle';
 
 /** Returns the `isFirst` and `isLast` props of the row at `index`. */
 export function getRowPosition(index, rowCount) {
@@ -29,7 +30,7 @@ export function ListRow({
   children,
   ...containerProps
 }) {
-  const styles = useStyles();
+  const frameStyle = useRowFrameStyle({ isFirst, isLast });
   const Container = onPress ? Touchable : View;
   const truncation = isSingleLine
     ? { numberOfLines: 1, ellipsizeMode: 'middle' }
@@ -38,12 +39,7 @@ export function ListRow({
   return (
     <Container
       onPress={onPress}
-      style={[
-        styles.row,
-        isFirst && styles.first,
-        isLast && styles.last,
-        style,
-      ]}
+      style={[frameStyle, styles.row, style]}
       {...containerProps}
     >
       {leading}
@@ -66,26 +62,13 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.mainControl,
     padding: spacing.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
   },
   texts: { flex: 1 },
-}));
+});

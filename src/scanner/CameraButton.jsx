@@ -30,6 +30,7 @@ export function CameraButton({
         icon: isMain && 'cog-outline',
         label: t('scanner.enableCamera'),
         onPress: () => camera.openSettings(),
+        style: [style, !isMain && styles.wideButton],
       };
     }
     return {
@@ -63,6 +64,7 @@ export function CameraButton({
 }
 
 const useStyles = createStyleHook(colors => ({
+  wideButton: { flexGrow: 1.4 },
   roundButton: {
     width: sizes.mainControl,
     borderWidth: 1,

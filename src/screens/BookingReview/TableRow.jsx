@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { createStyleHook, radii, sizes, spacing } from '../../theme';
+import { useRowFrameStyle } from '../../components/useRowFrameStyle';
+import { createStyleHook, sizes, spacing } from '../../theme';
 
 const NARROW_COLUMN = { width: 62, maxDigits: 5, minWindowWidth: 360 };
 const WIDE_COLUMN = { width: 120, minWindowWidth: sizes.formWidth };
@@ -29,6 +30,7 @@ export function TableRow({
   ...viewProps
 }) {
   const styles = useStyles();
+  const frameStyle = useRowFrameStyle({ isFirst, isLast });
   const { width, fontScale } = useWindowDimensions();
   const column =
     width / fontScale < WIDE_COLUMN.minWindowWidth
@@ -41,11 +43,10 @@ export function TableRow({
   return (
     <View
       style={[
+        frameStyle,
         styles.row,
         !isStacked && styles.horizontal,
         isShaded && styles.shaded,
-        isFirst && styles.first,
-        isLast && styles.last,
       ]}
       {...viewProps}
     >
@@ -65,21 +66,6 @@ const useStyles = createStyleHook(colors => ({
   row: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  horizontal: { flexDirection: 'row', alignItems: 'center' },
-  shaded: { backgroundColor: colors.surfaceVariant },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
   },
   cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   cell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
