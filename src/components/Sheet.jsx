@@ -97,6 +97,8 @@ const useStyles = createStyleHook(colors => ({
   centeredSheet: {
     margin: spacing.xl,
     padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
   },
   fullScreenSheet: {

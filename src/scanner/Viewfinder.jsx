@@ -9,7 +9,7 @@ import { Text } from '../components/Text';
 import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
 import { selectIsForeground } from '../store/device/selectors';
-import { createStyleHook, radii, spacing } from '../theme';
+import { createStyleHook, radii, sizes, spacing } from '../theme';
 import { LabelTracker } from './LabelTracker';
 import { ScannerContext } from './ScannerContext';
 
@@ -17,7 +17,7 @@ import { ScannerContext } from './ScannerContext';
 export function Viewfinder({ hint, isPermitted }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isHandheld } = useLayout();
+  const { isHandheld, isTablet } = useLayout();
   const { camera } = useServices();
   const { router } = useContext(ScannerContext);
   const isScreenFocused = useIsFocused();
@@ -49,7 +49,13 @@ export function Viewfinder({ hint, isPermitted }) {
   );
 
   return (
-    <View style={[styles.panel, isHandheld && styles.lowPanel]}>
+    <View
+      style={[
+        styles.panel,
+        isHandheld && styles.lowPanel,
+        isTablet && styles.insetPanel,
+      ]}
+    >
       {isPermitted && (
         <camera.CameraView
           isActive={isActive}
@@ -88,6 +94,13 @@ export function Viewfinder({ hint, isPermitted }) {
 const useStyles = createStyleHook(colors => ({
   panel: { height: 200, overflow: 'hidden', backgroundColor: colors.header },
   lowPanel: { height: 128 },
+  insetPanel: {
+    alignSelf: 'center',
+    width: '95%',
+    maxWidth: sizes.formWidth,
+    marginVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
   guides: {
     flex: 1,
     alignItems: 'center',

@@ -138,6 +138,8 @@ const useStyles = createStyleHook(colors => ({
     flexShrink: 1,
     alignSelf: 'flex-end',
     width: 290,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

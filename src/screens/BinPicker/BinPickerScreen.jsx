@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { CatalogProgress } from '../../components/CatalogProgress';
 import { Screen } from '../../components/Screen';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useOpenBin } from '../../navigation/useOpenBin';
 import { CameraButton } from '../../scanner/CameraButton';
 import { CameraPanel } from '../../scanner/CameraPanel';
@@ -18,6 +19,8 @@ export function BinPickerScreen() {
   const openBin = useOpenBin();
   const warehouse = useSelector(selectCurrentWarehouse);
   const isCameraEnabled = useSelector(selectIsCameraEnabled);
+  // Above the keyboard, the search results need the height of the camera and the footer.
+  const isCameraOffered = !useIsKeyboardVisible() && isCameraEnabled;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   useScanner({ onScan: useBinScan(openBin) });
 
@@ -25,7 +28,7 @@ export function BinPickerScreen() {
     <Screen
       title={t('binPicker.title', { warehouse: warehouse.code })}
       footer={
-        isCameraEnabled && (
+        isCameraOffered && (
           <CameraButton
             label={t('binPicker.scan')}
             isMain
@@ -35,7 +38,7 @@ export function BinPickerScreen() {
         )
       }
     >
-      {isCameraEnabled && isCameraOpen && (
+      {isCameraOffered && isCameraOpen && (
         <CameraPanel
           hint={t('binPicker.scanHint')}
           onClose={() => setIsCameraOpen(false)}

@@ -38,6 +38,8 @@ const useStyles = createStyleHook(colors => ({
     flex: 1,
     maxHeight: 400,
     margin: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

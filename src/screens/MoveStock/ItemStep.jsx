@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Screen } from '../../components/Screen';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { CameraButton } from '../../scanner/CameraButton';
 import { CameraPanel } from '../../scanner/CameraPanel';
 import { selectIsCameraEnabled } from '../../store/preferences/selectors';
@@ -14,6 +15,8 @@ import { StockList } from './StockList';
 export function ItemStep({ form, isCameraOpen, onToggleCamera }) {
   const { t } = useTranslation();
   const isCameraEnabled = useSelector(selectIsCameraEnabled);
+  // Above the keyboard, the search results need the height of the camera and the footer.
+  const isCameraOffered = !useIsKeyboardVisible() && isCameraEnabled;
   const [isChoosingBin, setIsChoosingBin] = useState(false);
   const { binId } = form.values;
 
@@ -30,7 +33,7 @@ export function ItemStep({ form, isCameraOpen, onToggleCamera }) {
         )
       }
       footer={
-        isCameraEnabled && (
+        isCameraOffered && (
           <CameraButton
             label={t('moveStock.scanItem')}
             isMain
@@ -40,7 +43,7 @@ export function ItemStep({ form, isCameraOpen, onToggleCamera }) {
         )
       }
     >
-      {isCameraEnabled && isCameraOpen && (
+      {isCameraOffered && isCameraOpen && (
         <CameraPanel hint={t('moveStock.itemHint')} onClose={onToggleCamera} />
       )}
       <StockList

@@ -3,11 +3,11 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageSheet } from '../../components/LanguageSheet';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyleHook } from '../../theme';
 import { Hero } from './Hero';
 import { SignInForm } from './SignInForm';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export function SignInScreen() {
   const styles = useStyles();
