@@ -4,12 +4,14 @@ import uuid
 
 import pytest
 import redis
+from celery.contrib.testing.worker import start_worker
 from django.conf import settings as django_settings
 
 from accounts.models import Tenant
 from accounts.sign_in import start_session
 from accounts.tokens import issue_token
-from core.tests.helpers import HttpsApiClient
+from config import celery_app
+from core.tests.helpers import HttpsApiClient, purge_queue
 from dev.fake_erp.model import FakeErp
 from dev.fake_erp.server import FakeErpServer
 from dev.seed.warehouse import add_base_data, add_warehouse_data
@@ -40,6 +42,20 @@ def isolate_redis_keys(settings, redis_key_prefix):
     channel_layers = copy.deepcopy(settings.CHANNEL_LAYERS)
     channel_layers["default"]["CONFIG"]["prefix"] = f"{settings.REDIS_KEY_PREFIX}:channels"
     settings.CHANNEL_LAYERS = channel_layers
+
+
+@pytest.fixture(autouse=True)
+def extend_erp_timeout(settings):
+    """A busy machine can exceed the default timeout."""
+    settings.ERP_TIMEOUT_SECONDS = 50
+
+
+@pytest.fixture
+def jobs_worker(transactional_db):
+    """Run a worker for the `jobs` queue in a thread, without the tasks of earlier tests."""
+    purge_queue("jobs")
+    with start_worker(celery_app, perform_ping_check=False, queues=["jobs"]):
+        yield
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ import pytest
 from django.db import connection
 
 from config import celery_app
-from core.tests.helpers import wait_until
+from core.tests.helpers import purge_queue, wait_until
 from tests.endpoints import send_example_request
 
 
@@ -27,8 +27,7 @@ def worker_log(transactional_db, settings, redis_key_prefix, tmp_path):
         "REDIS_KEY_PREFIX": redis_key_prefix,
         "LOG_LEVEL": "INFO",
     }
-    with celery_app.connection_for_write() as broker:
-        broker.default_channel.queue_purge("push")
+    purge_queue("push")
     log_path = tmp_path / "worker.log"
     with log_path.open("w") as log_file:
         worker = subprocess.Popen(

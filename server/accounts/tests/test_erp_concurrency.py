@@ -51,7 +51,6 @@ def test_failed_call_frees_its_capacity(sign_in):
 
 
 def test_burst_larger_than_the_connection_pool_succeeds(sign_in, settings):
-    settings.ERP_TIMEOUT_SECONDS = 120
     request_count = settings.DATABASE_POOL_SIZE + 5
 
     responses = run_in_threads(*[sign_in] * request_count)

@@ -102,10 +102,10 @@ def test_purge_deletes_only_old_sign_in_failures(tenant):
     assert list(SignInFailure.objects.all()) == [recent_failure]
 
 
-def test_connectors_of_one_request_share_its_deadline(session, rf):
+def test_connectors_of_one_request_share_its_deadline(session, rf, settings):
     request = rf.get("/", headers={"Authorization": f"Bearer {issue_token(session)}"})
     _, request_session = SessionTokenAuthentication().authenticate(request)
-    request_session.erp_deadline -= 15
+    request_session.erp_deadline -= settings.ERP_TIMEOUT_SECONDS
 
     with pytest.raises(UnavailableError), open_connector(request_session) as connector:
         connector.get_user()

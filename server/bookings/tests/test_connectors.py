@@ -3,7 +3,6 @@
 import pytest
 from django.utils import timezone
 
-from accounts.models import Tenant
 from bookings.tests.helpers import (
     build_correction,
     build_count,
@@ -12,14 +11,18 @@ from bookings.tests.helpers import (
     post_lines,
 )
 from core.tests.helpers import get_error
-from erp.connectors import CONNECTOR_CLASSES
-from erp.tests.contract.conftest import bin_id, create_item, harness, other_bin_id
+from erp.tests.contract.conftest import (
+    api_client,
+    bin_id,
+    create_item,
+    harness,
+    other_bin_id,
+    post_login,
+)
 
-__all__ = ["bin_id", "create_item", "harness", "other_bin_id"]
+__all__ = ["api_client", "bin_id", "create_item", "harness", "other_bin_id", "post_login"]
 
 pytestmark = pytest.mark.django_db
-
-CONNECTOR_NAMES = {connector_class: name for name, connector_class in CONNECTOR_CLASSES.items()}
 
 
 @pytest.fixture
@@ -30,19 +33,6 @@ def item_id(create_item):
 @pytest.fixture
 def line_fields(bin_id, item_id):
     return {"binId": bin_id, "itemId": item_id, "stockAsOf": timezone.now().isoformat()}
-
-
-@pytest.fixture
-def api_client(anonymous_client, harness, bin_id, other_bin_id):
-    """The operator's client, after the server has copied both bins."""
-    connector_name = CONNECTOR_NAMES[harness.connector_class]
-    Tenant.objects.create(host=harness.host, connector=connector_name, options=harness.options)
-    username, password = harness.get_credentials("operator")
-    login = {"tenantHost": harness.host, "username": username, "password": password}
-    token = anonymous_client.post("/auth/login", login).json()["token"]
-    anonymous_client.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
-    anonymous_client.get(f"/warehouses/{harness.warehouse_id}/bins")
-    return anonymous_client
 
 
 @pytest.fixture(autouse=True)

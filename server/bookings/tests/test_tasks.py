@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from celery.contrib.testing.worker import start_worker
 from django.utils import timezone
 
 from accounts.models import UserSession
@@ -76,14 +75,12 @@ def test_task_does_not_search_as_a_user_without_the_warehouse(erp, create_sessio
     assert "GET /bookings" not in erp.requests
 
 
-@pytest.mark.django_db(transaction=True)
-def test_worker_runs_the_scheduled_task_from_redis(erp):
+def test_worker_runs_the_scheduled_task_from_redis(erp, jobs_worker):
     erp.commit_late_submissions()
     schedule_entry = celery_app.conf.beat_schedule[reconcile_unknown_outcomes.name]
     unresolved = Booking.objects.filter(state="sending")
 
-    with start_worker(celery_app, perform_ping_check=False, queues=["reconciliation"]):
-        celery_app.send_task(schedule_entry["task"], queue="reconciliation")
-        wait_until(lambda: not unresolved.exists())
+    celery_app.send_task(schedule_entry["task"])
+    wait_until(lambda: not unresolved.exists())
 
     assert Booking.objects.get().state == "booked"

@@ -5,6 +5,8 @@ from contextlib import closing
 from django.db import connection
 from rest_framework.test import APIClient
 
+from config import celery_app
+
 WAIT_TIMEOUT_SECONDS = 60
 
 
@@ -36,3 +38,8 @@ def wait_until(condition):
     while not condition():
         assert time.monotonic() < deadline, f"condition is false after {WAIT_TIMEOUT_SECONDS} s."
         time.sleep(0.05)
+
+
+def purge_queue(queue_name):
+    with celery_app.connection_for_write() as broker:
+        broker.default_channel.queue_purge(queue_name)

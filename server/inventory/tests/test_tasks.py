@@ -1,11 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from celery.contrib.testing.worker import start_worker
 from django.db.models import F
 from kombu.exceptions import OperationalError
 
-from config.celery import app as celery_app
 from core.tests.helpers import wait_until
 from inventory import tasks
 from inventory.models import BinStock, Catalog
@@ -87,9 +85,7 @@ def test_page_is_served_when_the_import_cannot_be_enqueued(
         assert catalog_client.request_page().status_code == 200
 
 
-@pytest.mark.django_db(transaction=True)
-def test_worker_imports_an_opened_warehouse_through_redis(catalog_client):
-    with start_worker(celery_app, perform_ping_check=False):
-        wait_until(lambda: not catalog_client.fetch_page()["hasMore"])
+def test_worker_imports_an_opened_warehouse_through_redis(catalog_client, jobs_worker):
+    wait_until(lambda: not catalog_client.fetch_page()["hasMore"])
 
     assert catalog_client.stock["bin-B-07"]["item-1001"] == 120

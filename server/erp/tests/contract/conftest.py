@@ -4,6 +4,8 @@ from decimal import Decimal
 
 import pytest
 
+from accounts.models import Tenant
+from erp.connectors import CONNECTOR_CLASSES
 from erp.tests.contract.helpers import generate_code
 from erp.tests.contract.rest_harness import open_rest_harness
 from erp.tests.odoo.factories import ODOO_HARNESS_FACTORIES
@@ -13,6 +15,7 @@ HARNESS_FACTORIES = {
     "rest": open_rest_harness,
     **ODOO_HARNESS_FACTORIES,
 }
+CONNECTOR_NAMES = {connector_class: name for name, connector_class in CONNECTOR_CLASSES.items()}
 
 
 @pytest.fixture(params=list(HARNESS_FACTORIES))
@@ -51,3 +54,22 @@ def create_item(harness, bin_id):
 def item_id(create_item):
     """An item of which `bin_id` holds 10 pcs, from one receipt."""
     return create_item(stock=10)
+
+
+@pytest.fixture
+def post_login(db, anonymous_client, harness):
+    """Register the harness's ERP as a tenant, and return a function that signs in to it."""
+    connector_name = CONNECTOR_NAMES[harness.connector_class]
+    Tenant.objects.create(host=harness.host, connector=connector_name, options=harness.options)
+    return lambda username, password: anonymous_client.post(
+        "/auth/login", {"tenantHost": harness.host, "username": username, "password": password}
+    )
+
+
+@pytest.fixture
+def api_client(anonymous_client, post_login, harness, bin_id, other_bin_id):
+    """An operator's client, after the server has read both bins."""
+    token = post_login(*harness.get_credentials("operator")).json()["token"]
+    anonymous_client.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
+    anonymous_client.get(f"/warehouses/{harness.warehouse_id}/bins")
+    return anonymous_client

@@ -2,11 +2,27 @@
 
 import pytest
 
-from erp.tests.contract.conftest import bin_id, connector, create_item, item_id, other_bin_id
+from erp.tests.contract.conftest import (
+    api_client,
+    bin_id,
+    connector,
+    create_item,
+    item_id,
+    other_bin_id,
+    post_login,
+)
 from erp.tests.odoo.factories import ODOO_HARNESS_FACTORIES, open_fake_harness
 from erp.tests.odoo.fake.server import FakeOdoo
 
-__all__ = ["bin_id", "connector", "create_item", "item_id", "other_bin_id"]
+__all__ = [
+    "api_client",
+    "bin_id",
+    "connector",
+    "create_item",
+    "item_id",
+    "other_bin_id",
+    "post_login",
+]
 
 
 @pytest.fixture(params=list(ODOO_HARNESS_FACTORIES))
