@@ -1,4 +1,4 @@
-"""The reasons for which a line is not booked. Operators read the messages."""
+"""The reasons for which a line is not booked. The app translates each by its code."""
 
 import logging
 from collections.abc import Iterable
@@ -18,26 +18,26 @@ STALE_STOCK = ErpRejection(STALE_STOCK_CODE, "The stock changed in Odoo during t
 DEFERRED = ErpRejection(STALE_STOCK_CODE, "No time was left to send this line to Odoo.")
 UNKNOWN_BIN = ErpRejection("unknown_bin", "This bin is archived or no longer exists in Odoo.")
 UNKNOWN_TARGET_BIN = ErpRejection(
-    REJECTED_CODE, "The target bin is archived or no longer exists in Odoo."
+    "unknown_target_bin", "The target bin is archived or no longer exists in Odoo."
 )
 UNKNOWN_ITEM = ErpRejection("unknown_item", "This item is archived or no longer exists in Odoo.")
-NOT_STORABLE = ErpRejection(REJECTED_CODE, "Odoo does not keep stock of this item.")
+NOT_STORABLE = ErpRejection("not_storable", "Odoo does not keep stock of this item.")
 TRACKED_ITEM = ErpRejection("tracked_item", "This item has lot or serial numbers. Book it in Odoo.")
 PACKAGED_STOCK = ErpRejection(
-    REJECTED_CODE, "Odoo lists this item in a package in this bin. Book it in Odoo."
+    "packaged_stock", "Odoo lists this item in a package in this bin. Book it in Odoo."
 )
 CONSIGNED_STOCK = ErpRejection(
-    REJECTED_CODE, "Some of this item in this bin belongs to another owner. Book it in Odoo."
+    "consigned_stock", "Some of this item in this bin belongs to another owner. Book it in Odoo."
 )
-NEGATIVE_QUANTITY = ErpRejection(REJECTED_CODE, "The quantity cannot be negative.")
+NEGATIVE_QUANTITY = ErpRejection("invalid_line", "The quantity cannot be negative.")
 WHOLE_NUMBER_REQUIRED = ErpRejection("whole_number_required", "Pieces must be a whole number.")
 INSUFFICIENT_STOCK = ErpRejection("insufficient_stock", "The bin holds less than this quantity.")
-TRANSFER_CANCELLED = ErpRejection(REJECTED_CODE, "This transfer was cancelled in Odoo.")
+TRANSFER_CANCELLED = ErpRejection("transfer_cancelled", "This transfer was cancelled in Odoo.")
 CONFIRMATION_REQUIRED = ErpRejection(
-    REJECTED_CODE, "Odoo asks for an extra confirmation for this item. Book it in Odoo."
+    "confirmation_required", "Odoo asks for an extra confirmation for this item. Book it in Odoo."
 )
 NOT_PERMITTED = ErpRejection(
-    REJECTED_CODE, "Odoo does not allow you to book this here. The bin may be locked."
+    "not_permitted", "Odoo does not allow you to book this here. The bin may be locked."
 )
 
 
@@ -47,7 +47,8 @@ def reject_lines(lines: Iterable[ErpBookingLine], rejection: ErpRejection) -> Re
 
 def build_precision_rejection(step: Decimal, unit: str) -> ErpRejection:
     return ErpRejection(
-        REJECTED_CODE, f"Odoo keeps this item in steps of {step:f} {unit}. Round the quantity."
+        "rounding_required",
+        f"Odoo keeps this item in steps of {step:f} {unit}. Round the quantity.",
     )
 
 

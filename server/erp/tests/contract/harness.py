@@ -17,6 +17,7 @@ class ErpHarness(ABC):
     """
 
     connector_class: type[ErpConnector]
+    locked_bin_code = "erp_rejected"
     host: str
     options: Mapping[str, str]
     warehouse_id: str

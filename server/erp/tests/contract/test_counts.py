@@ -118,6 +118,6 @@ def test_count_in_a_locked_bin_is_rejected(harness, connector, bin_id, item_id):
 
     result = submit_line(connector, harness.build_line(bin_id, item_id, 7))
 
-    assert result.code == "erp_rejected"
+    assert result.code == harness.locked_bin_code
     assert "locked" in result.message
     assert harness.get_quantity(bin_id, item_id) == 10

@@ -43,7 +43,7 @@ def test_transfer_of_more_than_the_bin_holds_is_rejected(submit_transfer, get_qu
 def test_transfer_out_of_a_locked_bin_is_rejected(harness, bin_id, submit_transfer, get_quantities):
     harness.lock_bin(bin_id)
 
-    assert submit_transfer(3).code == "erp_rejected"
+    assert submit_transfer(3).code == harness.locked_bin_code
     assert get_quantities() == [10, 0]
 
 
@@ -52,7 +52,7 @@ def test_transfer_into_a_locked_bin_is_rejected(
 ):
     harness.lock_bin(other_bin_id)
 
-    assert submit_transfer(3).code == "erp_rejected"
+    assert submit_transfer(3).code == harness.locked_bin_code
     assert get_quantities() == [10, 0]
 
 

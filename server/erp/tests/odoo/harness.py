@@ -14,6 +14,7 @@ class OdooHarness(ErpHarness):
     """The connector's calls pass through `proxy`. Those of `admin` do not."""
 
     connector_class = OdooConnector
+    locked_bin_code = "not_permitted"
 
     def __init__(self, admin, proxy):
         self.admin = admin
