@@ -67,6 +67,8 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  shaded: { backgroundColor: colors.surfaceVariant },
   cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   cell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
   stackedCell: { minWidth: '33%', paddingLeft: spacing.md },
