@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import { findLayoutProblems } from './findLayoutProblems.mjs';
-import { pauseTimers, resumeTimers, waitForLayout } from './pageScripts.mjs';
+import {
+  dispatchColorSchemeChange,
+  pauseTimers,
+  resumeTimers,
+  waitForLayout,
+} from './pageScripts.mjs';
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -31,6 +36,7 @@ export async function captureState(page, stateName) {
       .toEqual([]);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
+      await page.evaluate(dispatchColorSchemeChange);
       await page.evaluate(waitForLayout);
       await page.screenshot({
         path: `${directory}/${size}-${colorScheme}/${stateName}.png`,

@@ -1,5 +1,5 @@
 import { test as baseTest } from '../../support/fixtures.mjs';
-import { installTimerPause } from './pageScripts.mjs';
+import { exposeColorSchemeQuery, installTimerPause } from './pageScripts.mjs';
 import { ScenarioDriver } from './ScenarioDriver.mjs';
 
 const DESCRIPTION = 'Nitrile gloves, size L';
@@ -29,6 +29,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext();
       contexts.push(context);
       await context.addInitScript(installTimerPause);
+      await context.addInitScript(exposeColorSchemeQuery);
       if (fontScale !== 1) {
         // react-native-web always reports a font scale of 1, and row heights depend on it.
         const property = `fontScale:${fontScale}`;

@@ -50,3 +50,18 @@ export function scaleFonts(fontScale) {
     }
   }
 }
+
+/** Keeps the app's color scheme query as `window.colorSchemeQuery`. */
+export function exposeColorSchemeQuery() {
+  const matchNativeMedia = window.matchMedia;
+  window.colorSchemeQuery = matchNativeMedia('(prefers-color-scheme: dark)');
+  window.matchMedia = media =>
+    media === window.colorSchemeQuery.media
+      ? window.colorSchemeQuery
+      : matchNativeMedia(media);
+}
+
+/** Chromium can omit this event if a render reads the query before the next frame. */
+export function dispatchColorSchemeChange() {
+  window.colorSchemeQuery.dispatchEvent(new Event('change'));
+}
