@@ -10,7 +10,7 @@ export const LANGUAGE_NAMES = {
   ro: 'Română',
 };
 
-export function getLanguageCode(locale) {
+function getLanguageCode(locale) {
   return locale.split('-')[0];
 }
 

@@ -1,9 +1,9 @@
-import de from './locales/de';
-import en from './locales/en';
-import es from './locales/es';
-import fr from './locales/fr';
-import pl from './locales/pl';
-import ro from './locales/ro';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import pl from './locales/pl.json';
+import ro from './locales/ro.json';
 
 export const resources = {
   en: { translation: en },

@@ -8,11 +8,11 @@ function escapePattern(text) {
 
 /** Returns the text of `key`, or each of its plural forms. */
 function readTemplates(language, key) {
-  const [fileName, ...path] = key.split('.');
+  const path = key.split('.');
   const name = path.pop();
   const group = path.reduce(
     (parent, groupName) => parent[groupName],
-    JSON.parse(readFileSync(`src/i18n/locales/${language}/${fileName}.json`)),
+    JSON.parse(readFileSync(`src/i18n/locales/${language}.json`)),
   );
   return Object.keys(group)
     .filter(candidate => candidate.replace(PLURAL_SUFFIX, '') === name)
