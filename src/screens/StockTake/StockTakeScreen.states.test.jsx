@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeCamera } from '../../../dev/services/FakeCamera';
+import { countItem } from '../../../dev/testing/counting';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import {
   BIN_B08,
@@ -11,6 +12,7 @@ import {
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { pressLine, queryLine } from '../../../dev/testing/stockTake';
 import { startDevice } from '../../../dev/testing/TestDevice';
+import { addItems } from '../../store/catalog/slice';
 
 const STOCK_ROUTE = 'GET /bins/:id/stock';
 
@@ -40,6 +42,17 @@ describe('a bin whose stock is not on this device', () => {
     await pressButton('Try again');
 
     expect(queryLine(BOLT)).toBeVisible();
+  });
+
+  test('does not call a count a large difference', async () => {
+    await device.dispatch(addItems([BOLT]));
+    await countItem(device, BOLT, 120);
+    await renderApp(device);
+    await pressLine(BOLT);
+
+    await pressButton('Book line');
+
+    expect(screen.queryByText('Book this large difference?')).toBeNull();
   });
 
   test('says so when the device is offline', async () => {

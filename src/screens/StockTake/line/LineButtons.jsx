@@ -14,6 +14,7 @@ import { useOpenScreen } from '../../../navigation/useOpenScreen';
 import { bookLine, undoChange } from '../../../store/counts/actions';
 import { selectLineChanges } from '../../../store/counts/selectors';
 import { spacing } from '../../../theme';
+import { selectIsStockKnown } from '../selectors';
 import { useOpenSheet } from '../sheets/useOpenSheet';
 
 /** Reverses the line's latest change, which it names. Its label never wraps, so its height is fixed. */
@@ -68,9 +69,10 @@ export function MainLineButton({ item, line, ...buttonProps }) {
   const openScreen = useOpenScreen();
   const openSheet = useOpenSheet();
   const { isHandheld } = useLayout();
+  const isStockKnown = useSelector(selectIsStockKnown);
 
   function requestBooking() {
-    if (isLargeDifference(line.systemQty, line.countedQty)) {
+    if (isStockKnown && isLargeDifference(line.systemQty, line.countedQty)) {
       openSheet({ type: 'largeDifference', item, line });
     } else {
       dispatch(bookLine(item.id));
