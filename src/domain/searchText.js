@@ -30,3 +30,9 @@ export function normalizeSearchText(text) {
     .replace(COMBINING_MARK_PATTERN, '')
     .replace(REPLACEABLE_PATTERN, character => REPLACEMENTS[character]);
 }
+
+/** Returns a predicate for normalized texts that contain every word of `query`, in any order. */
+export function createWordMatcher(query) {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return searchText => words.every(word => searchText.includes(word));
+}

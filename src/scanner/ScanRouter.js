@@ -1,6 +1,6 @@
 import { matchScan } from '../domain/scanMatching';
 import { selectScanIndex } from '../store/catalog/selectors';
-import { playFeedback, showToast } from '../store/feedback/slice';
+import { reportError } from '../store/feedback/slice';
 
 /** Delivers scans and keys to the newest prompt, or else to the focused screen. */
 export class ScanRouter {
@@ -30,10 +30,7 @@ export class ScanRouter {
     if (onScan) {
       onScan(code);
     } else {
-      this.store.dispatch(playFeedback('error'));
-      this.store.dispatch(
-        showToast({ tone: 'error', textKey: this.getRefusalTextKey() }),
-      );
+      this.store.dispatch(reportError(this.getRefusalTextKey()));
     }
   }
 

@@ -1,7 +1,7 @@
-import { call } from 'redux-saga/effects';
+import { call, put } from 'redux-saga/effects';
 
 import { getServices } from './effects';
-import { reportError } from './feedback/sagas';
+import { reportError } from './feedback/slice';
 import { splitKeys } from './storageLimits';
 
 /** Returns the values of all keys of `storage.records` that start with `keyPrefix`. */
@@ -31,7 +31,7 @@ export function* writeRecords(entries) {
     yield call([storage.records, 'setMany'], jsonByKey);
     return true;
   } catch {
-    yield call(reportError, 'errors.storage_write_failed');
+    yield put(reportError('errors.storage_write_failed'));
     return false;
   }
 }
@@ -45,7 +45,7 @@ export function* deleteRecords(keys) {
     }
     return true;
   } catch {
-    yield call(reportError, 'errors.storage_write_failed');
+    yield put(reportError('errors.storage_write_failed'));
     return false;
   }
 }

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { applyKey, createEntry, evaluateEntry } from '../../domain/keypadEntry';
 import { useLayout } from '../../hooks/useLayout';
-import { playFeedback, showToast } from '../../store/feedback/slice';
+import { reportError } from '../../store/feedback/slice';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -58,8 +58,7 @@ export function KeypadSheet({
       saveEntry();
       onScan(code);
     } else {
-      dispatch(playFeedback('error'));
-      dispatch(showToast({ tone: 'error', textKey: 'keypad.scanNotCounted' }));
+      dispatch(reportError('keypad.scanNotCounted'));
     }
   }
 

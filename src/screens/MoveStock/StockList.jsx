@@ -10,17 +10,17 @@ import { getRowPosition, ListRow } from '../../components/ListRow';
 import { QuantityTile } from '../../components/quantity/QuantityTile';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
-import { normalizeSearchText } from '../../domain/searchText';
+import { createWordMatcher } from '../../domain/searchText';
 import { useScannableField } from '../../scanner/useScannableField';
 import { spacing } from '../../theme';
 import { NoStock } from './NoStock';
 import { selectAvailableStock } from './selectors';
 
 function filterRows(rows, query) {
-  const terms = normalizeSearchText(query).split(/\s+/);
+  const hasAllWords = createWordMatcher(query);
   return rows.filter(
     ({ item, searchText }) =>
-      terms.every(term => searchText.includes(term)) ||
+      hasAllWords(searchText) ||
       item.barcodes.some(({ code }) => code === query),
   );
 }

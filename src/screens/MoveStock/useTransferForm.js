@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { selectScannedBinId } from '../../store/catalog/selectors';
-import { playFeedback, showToast } from '../../store/feedback/slice';
+import { playFeedback, reportError } from '../../store/feedback/slice';
 import {
   selectCurrentBinId,
   selectCurrentWarehouse,
@@ -46,10 +46,7 @@ export function useTransferForm(routeParams) {
 
   function applyUpdate({ changes, errorKey, errorValues }) {
     if (errorKey) {
-      store.dispatch(playFeedback('error'));
-      store.dispatch(
-        showToast({ tone: 'error', textKey: errorKey, values: errorValues }),
-      );
+      store.dispatch(reportError(errorKey, errorValues));
     } else {
       updateValues(changes);
     }

@@ -10,17 +10,19 @@ import { IconTile } from '../../components/IconTile';
 import { getRowPosition, ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { sortNaturally } from '../../domain/naturalOrder';
-import { normalizeSearchText } from '../../domain/searchText';
+import {
+  createWordMatcher,
+  normalizeSearchText,
+} from '../../domain/searchText';
 import { useLayout } from '../../hooks/useLayout';
 import { selectCurrentWarehouseId } from '../../store/warehouses/selectors';
 import { spacing } from '../../theme';
 
 function searchWarehouses(warehouses, query) {
-  const words = normalizeSearchText(query).split(/\s+/);
-  const matches = warehouses.filter(({ code, name }) => {
-    const text = normalizeSearchText(`${code} ${name}`);
-    return words.every(word => text.includes(word));
-  });
+  const hasAllWords = createWordMatcher(query);
+  const matches = warehouses.filter(({ code, name }) =>
+    hasAllWords(normalizeSearchText(`${code} ${name}`)),
+  );
   return sortNaturally(matches, ({ code }) => code);
 }
 

@@ -3,8 +3,7 @@ import { call, put, select, takeEvery } from 'redux-saga/effects';
 import { postCount, postRecount, postReport } from '../../api/countProgress';
 import { refreshBinStatuses } from '../binStatus/slice';
 import { callApi } from '../effects';
-import { reportError } from '../feedback/sagas';
-import { showToast } from '../feedback/slice';
+import { reportError, showToast } from '../feedback/slice';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
 import { selectIsCommandRunning } from './selectors';
 import {
@@ -48,7 +47,7 @@ function* runCommand(key, sendCommand, { payload }) {
     const toast = yield call(sendCommand, warehouseId, payload);
     yield put(showToast({ tone: 'success', ...toast }));
   } catch ({ code, message }) {
-    yield call(reportError, `errors.${code}`, { defaultValue: message });
+    yield put(reportError(`errors.${code}`, { defaultValue: message }));
   }
   yield put(finishCommand(key));
 }

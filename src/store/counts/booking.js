@@ -3,8 +3,7 @@ import { call, put, select } from 'redux-saga/effects';
 import { MAX_BATCH_SIZE } from '../../domain/batching';
 import { splitIntoChunks } from '../../domain/chunks';
 import { selectBinStock, selectIsCatalogComplete } from '../catalog/selectors';
-import { reportError } from '../feedback/sagas';
-import { showToast } from '../feedback/slice';
+import { reportError, showToast } from '../feedback/slice';
 import { queueBookings } from '../outbox/queueing';
 import { openBin } from '../preferences/slice';
 import { selectCurrentBinId } from '../warehouses/selectors';
@@ -27,7 +26,7 @@ function* queueCounts(itemIds) {
   const state = yield select();
   // Without the system quantities, a large difference would be booked with no confirmation.
   if (selectIsStockPending(state)) {
-    yield call(reportError, 'stockTake.stockUnknown');
+    yield put(reportError('stockTake.stockUnknown'));
     return false;
   }
 

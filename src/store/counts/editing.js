@@ -12,8 +12,7 @@ import {
   selectItemsById,
   selectStockAsOf,
 } from '../catalog/selectors';
-import { reportError } from '../feedback/sagas';
-import { playFeedback } from '../feedback/slice';
+import { playFeedback, reportError } from '../feedback/slice';
 import { selectOwnerKey, selectSession } from '../session/selectors';
 import { selectCurrentBinId } from '../warehouses/selectors';
 import { UNCOUNTED_FIELDS } from './binCounts';
@@ -65,7 +64,7 @@ function* changeCount(view, countedQty, { source, editId }) {
   const item = (yield select(selectItemsById)).get(itemId);
   const errorKey = countedQty !== null && findErrorKey(item, countedQty);
   if (errorKey) {
-    yield call(reportError, errorKey);
+    yield put(reportError(errorKey));
     return;
   }
 

@@ -1,8 +1,8 @@
-import { call, delay, fork, select, takeEvery } from 'redux-saga/effects';
+import { call, delay, fork, put, select, takeEvery } from 'redux-saga/effects';
 
 import { MINUTE_MS } from '../../domain/duration';
 import { isResumeAction } from '../device/slice';
-import { reportError } from '../feedback/sagas';
+import { reportError } from '../feedback/slice';
 import { createLock, runWithLock } from '../lock';
 import { openBin } from '../preferences/slice';
 import { selectOwnerKey } from '../session/selectors';
@@ -58,7 +58,7 @@ function* runInSameBin(binKey, handler, payload) {
   if (binKey === (yield select(selectCurrentBinKey))) {
     yield call(handler, payload, binKey);
   } else {
-    yield call(reportError, 'stockTake.binChanged');
+    yield put(reportError('stockTake.binChanged'));
   }
 }
 

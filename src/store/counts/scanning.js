@@ -1,8 +1,7 @@
 import { call, put, select } from 'redux-saga/effects';
 
 import { resolveScan } from '../catalog/resolveScan';
-import { reportError } from '../feedback/sagas';
-import { playFeedback, showToast } from '../feedback/slice';
+import { playFeedback, reportError, showToast } from '../feedback/slice';
 import { openBin } from '../preferences/slice';
 import { selectCurrentBinId } from '../warehouses/selectors';
 import { selectRowItemIds } from './binSelectors';
@@ -44,7 +43,7 @@ function* handleScanDuringPrompt(prompt, match) {
     yield put(playFeedback('success'));
     yield put(openBin({ binId: match.binId }));
   } else {
-    yield call(reportError, 'scanner.notCountedInPrompt');
+    yield put(reportError('scanner.notCountedInPrompt'));
   }
 }
 
@@ -54,7 +53,7 @@ export function* handleScan(code, binKey) {
   const prompt = yield select(selectCountPrompt);
 
   if (binKey !== (yield select(selectCurrentBinKey))) {
-    yield call(reportError, 'stockTake.binChanged');
+    yield put(reportError('stockTake.binChanged'));
   } else if (prompt !== null && prompt.type !== 'unknownCode') {
     yield call(handleScanDuringPrompt, prompt, match);
   } else if (match.type === 'item') {

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import { call, put, select } from 'redux-saga/effects';
 
 import { selectItemsById } from '../catalog/selectors';
-import { reportError } from '../feedback/sagas';
+import { reportError } from '../feedback/slice';
 import { queueBookings } from '../outbox/queueing';
 import { setSaveResult } from '../outbox/slice';
 import { selectCurrentBinId } from '../warehouses/selectors';
@@ -39,7 +39,7 @@ function* queueTransfer(transfer) {
   const { itemId, binId, targetBinId } = transfer;
   const state = yield select();
   if (!selectItemsById(state).has(itemId)) {
-    yield call(reportError, 'errors.unknown_item');
+    yield put(reportError('errors.unknown_item'));
     return false;
   }
 

@@ -2,7 +2,7 @@ import { call, put, select, takeEvery } from 'redux-saga/effects';
 
 import { getServices } from '../effects';
 import { selectPreferences } from '../preferences/selectors';
-import { playFeedback, showToast } from './slice';
+import { playFeedback, reportError, showToast } from './slice';
 
 function* playOutcome({ payload: outcome }) {
   const { sound, haptics } = yield getServices();
@@ -15,12 +15,12 @@ function* playOutcome({ payload: outcome }) {
   }
 }
 
-/** Plays the error feedback and shows the translation of `textKey`. */
-export function* reportError(textKey, values) {
+function* presentError({ payload: { textKey, values } }) {
   yield put(playFeedback('error'));
   yield put(showToast({ tone: 'error', textKey, values }));
 }
 
 export function* watchFeedback() {
   yield takeEvery(playFeedback, playOutcome);
+  yield takeEvery(reportError, presentError);
 }

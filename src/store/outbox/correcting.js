@@ -1,7 +1,7 @@
 import { call, put, select } from 'redux-saga/effects';
 
 import { isUnsent } from '../../domain/booking';
-import { reportError } from '../feedback/sagas';
+import { reportError } from '../feedback/slice';
 import { selectCountHistoryEntry } from './correctionSelectors';
 import { saveBookings } from './persistence';
 import { appendBookings } from './queueing';
@@ -11,7 +11,7 @@ import { setSaveResult } from './slice';
 function* saveCorrection({ countId, quantity, reason, note = '' }) {
   const entry = yield select(selectCountHistoryEntry, countId);
   if (entry === null || entry.isSuperseded) {
-    yield call(reportError, 'outbox.notCorrectable');
+    yield put(reportError('outbox.notCorrectable'));
     return false;
   }
   const { latest } = entry;

@@ -1,7 +1,7 @@
 import { call, put, select, takeEvery } from 'redux-saga/effects';
 
 import { getServices } from '../effects';
-import { reportError } from '../feedback/sagas';
+import { reportError } from '../feedback/slice';
 import { startSession } from '../session/slice';
 import { parseJsonOrNull } from '../startup/parseJsonOrNull';
 import { selectPreferences } from './selectors';
@@ -21,7 +21,7 @@ function* savePreferences() {
   try {
     yield call([storage.records, 'setItem'], STORAGE_KEY, json);
   } catch {
-    yield call(reportError, 'errors.storage_write_failed');
+    yield put(reportError('errors.storage_write_failed'));
   }
 }
 

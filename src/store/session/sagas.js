@@ -13,7 +13,7 @@ import { postLogin, postLogout } from '../../api/auth';
 import { MINUTE_MS } from '../../domain/duration';
 import { normalizeTenantHost } from '../../domain/tenantHost';
 import { callApi, getServices } from '../effects';
-import { reportError } from '../feedback/sagas';
+import { reportError } from '../feedback/slice';
 import { parseJsonOrNull } from '../startup/parseJsonOrNull';
 import { selectToken } from './selectors';
 import {
@@ -42,7 +42,7 @@ function* saveSession(session) {
       ? call([secureStorage, 'writeSecret'], JSON.stringify(session))
       : call([secureStorage, 'clearSecret']);
   } catch {
-    yield call(reportError, 'errors.storage_write_failed');
+    yield put(reportError('errors.storage_write_failed'));
   }
 }
 
