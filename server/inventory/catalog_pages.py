@@ -21,6 +21,7 @@ from inventory.versions import get_latest_version
 BINS_PER_PAGE = 5000
 ITEMS_PER_PAGE = 5000
 STOCKED_BINS_PER_PAGE = 1000
+PAGE_LIST_KEYS = ["bins", "deletedBinIds", "items", "deletedItemIds", "stock"]
 
 
 def get_catalog_page(session: UserSession, warehouse: Warehouse, encoded_cursor: str) -> Row:
@@ -43,7 +44,7 @@ class PageBuilder:
         self.catalog = catalog
         self.warehouse = catalog.warehouse
         self.cursor = cursor
-        self.page: Row = {"items": [], "deletedItemIds": [], "stock": []}
+        self.page: Row = {key: [] for key in PAGE_LIST_KEYS}
 
     def build_page(self) -> Row:
         is_imported = self.catalog.stock_as_of is not None
@@ -75,12 +76,13 @@ class PageBuilder:
 
     def _add_bins(self) -> None:
         bins, last_version = _limit_by_version(self._filter_changed_bins(), BINS_PER_PAGE)
-        self.page["bins"] = represent_bins(self.warehouse, bins.filter(is_archived=False))
-        self.page["deletedBinIds"] = _list_erp_ids(bins.filter(is_archived=True))
-        self.cursor = replace(self.cursor, bin_version=last_version or self.cursor.bin_version)
+        if last_version:
+            self.page["bins"] = represent_bins(self.warehouse, bins.filter(is_archived=False))
+            self.page["deletedBinIds"] = _list_erp_ids(bins.filter(is_archived=True))
+            self.cursor = replace(self.cursor, bin_version=last_version)
 
     def _add_items_and_stock(self) -> None:
-        if self._filter_changed_items()[ITEMS_PER_PAGE:].exists():
+        if self._filter_changed_items().order_by("version")[ITEMS_PER_PAGE:].exists():
             self._add_items(ITEMS_PER_PAGE)
         else:
             # Reading all remaining items after the stock includes each item that it refers to.
@@ -89,27 +91,32 @@ class PageBuilder:
 
     def _add_items(self, limit: int | None) -> None:
         items, last_version = _limit_by_version(self._filter_changed_items(), limit)
-        stock = BinStock.objects.filter(item=OuterRef("id"), bin__warehouse=self.warehouse)
-        is_countable = Q(is_archived=False) | Exists(stock)
-        self.page["items"] += represent_items(items.filter(is_countable))
-        self.page["deletedItemIds"] = _list_erp_ids(items.exclude(is_countable))
-        self.cursor = replace(self.cursor, item_version=last_version or self.cursor.item_version)
+        if last_version:
+            stock = BinStock.objects.filter(item=OuterRef("id"), bin__warehouse=self.warehouse)
+            is_countable = Q(is_archived=False) | Exists(stock)
+            self.page["items"] += represent_items(items.filter(is_countable))
+            self.page["deletedItemIds"] = _list_erp_ids(items.exclude(is_countable))
+            self.cursor = replace(self.cursor, item_version=last_version)
 
     def _add_stock(self) -> None:
-        changed_bins = self._filter_bins_with_changed_stock().order_by("stock_version")
-        if bins := list(changed_bins[:STOCKED_BINS_PER_PAGE]):
+        bins, last_version = _limit_by_version(
+            self._filter_bins_with_changed_stock(), STOCKED_BINS_PER_PAGE, "stock_version"
+        )
+        if last_version:
             self.page["stock"] = represent_catalog_stock(bins)
             # An archived item that has stock again is no longer on the devices.
             archived_items = Item.objects.filter(is_archived=True, stock__bin__in=bins).distinct()
             self.page["items"] += represent_items(archived_items)
-            self.cursor = replace(self.cursor, stock_version=bins[-1].stock_version)
+            self.cursor = replace(self.cursor, stock_version=last_version)
 
 
-def _limit_by_version(rows: QuerySet[Any], limit: int | None) -> tuple[QuerySet[Any], int]:
-    """Return the first `limit` rows in the order of their versions, and the last version or 0."""
-    ordered_rows = rows.order_by("version")
-    last_version = get_latest_version(ordered_rows[:limit], "version")
-    return ordered_rows.filter(version__lte=last_version), last_version
+def _limit_by_version(
+    rows: QuerySet[Any], limit: int | None, field: str = "version"
+) -> tuple[QuerySet[Any], int]:
+    """Return the first `limit` rows in the order of `field`, and the last one's value or 0."""
+    ordered_rows = rows.order_by(field)
+    last_version = get_latest_version(ordered_rows[:limit], field)
+    return ordered_rows.filter(**{f"{field}__lte": last_version}), last_version
 
 
 def _list_erp_ids(rows: QuerySet[Any]) -> list[str]:

@@ -85,9 +85,10 @@ class Item(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["tenant", "erp_id"], name="unique_item")]
-        # Each search scans a GIN index's whole pending list, which holds 4 MB by default.
         indexes = [
             models.Index(fields=["tenant", "version"], name="item_version"),
+            models.Index(fields=["id"], name="item_archived", condition=models.Q(is_archived=True)),
+            # Each search scans a GIN index's whole pending list, which holds 4 MB by default.
             GinIndex(fields=["search_codes"], name="item_search_codes", gin_pending_list_limit=256),
             GinIndex(
                 fields=["search_text"],

@@ -6,8 +6,8 @@ so these functions go from database values straight to camel-case dictionaries.
 
 from typing import Any
 
-from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import F, FloatField, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, FloatField, OuterRef, QuerySet
 from django.db.models.functions import Cast
 
 from inventory.models import Bin, BinStock, Item, Warehouse
@@ -21,6 +21,12 @@ ITEM_FIELDS = {
     "unit": "unit",
     "barcodes": "barcodes",
     "isTracked": "is_tracked",
+}
+CATALOG_STOCK_FIELDS = {
+    "binId": "erp_id",
+    "stockAsOf": "stock_as_of",
+    "itemIds": "item_ids",
+    "quantities": "quantities",
 }
 
 
@@ -47,29 +53,16 @@ def represent_stock_lines(stock_bin: Bin) -> list[Row]:
     return [{"binId": stock_bin.erp_id, **row} for row in _list_rows(items.order_by("id"), fields)]
 
 
-def represent_catalog_stock(bins: list[Bin]) -> list[Row]:
-    lines = (
-        BinStock.objects.filter(bin__in=bins)
-        .values_list("bin_id")
-        .annotate(
-            item_ids=ArrayAgg("item__erp_id", order_by="item_id"),
-            quantities=ArrayAgg(Cast("system_qty", FloatField()), order_by="item_id"),
-        )
+def represent_catalog_stock(bins: QuerySet[Bin]) -> list[Row]:
+    # A join would read all items of the tenant for each page.
+    lines = BinStock.objects.filter(bin=OuterRef("id")).order_by("item_id")
+    bins_with_stock = bins.annotate(
+        item_ids=ArraySubquery(lines.values_list("item__erp_id")),
+        quantities=ArraySubquery(lines.values_list(Cast("system_qty", FloatField()))),
     )
-    columns_by_bin_id = {
-        bin_id: {"itemIds": item_ids, "quantities": quantities}
-        for bin_id, item_ids, quantities in lines
-    }
-    return [
-        {
-            "binId": stock_bin.erp_id,
-            "stockAsOf": stock_bin.stock_as_of,
-            **columns_by_bin_id.get(stock_bin.id, {"itemIds": [], "quantities": []}),
-        }
-        for stock_bin in bins
-    ]
+    return _list_rows(bins_with_stock, CATALOG_STOCK_FIELDS)
 
 
-def _list_rows(items: QuerySet[Item], fields_by_key: dict[str, str]) -> list[Row]:
-    rows = items.values_list(*fields_by_key.values())
+def _list_rows(queryset: QuerySet[Any], fields_by_key: dict[str, str]) -> list[Row]:
+    rows = queryset.values_list(*fields_by_key.values())
     return [dict(zip(fields_by_key, row, strict=True)) for row in rows]

@@ -209,6 +209,12 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="item",
+            index=models.Index(
+                condition=models.Q(("is_archived", True)), fields=["id"], name="item_archived"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="item",
             index=django.contrib.postgres.indexes.GinIndex(
                 fields=["search_codes"], gin_pending_list_limit=256, name="item_search_codes"
             ),
