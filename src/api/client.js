@@ -64,10 +64,12 @@ export function createApiClient({
         headers: { ...headers, Authorization: token && `Bearer ${token}` },
         signal: controller.signal,
       });
-      if (response.data?.code === 'session_expired' && token === getToken()) {
+      return readResponseBody(response, isExpectedBody);
+    } catch (error) {
+      if (error.status === 401 && token === getToken()) {
         onTokenRejected();
       }
-      return readResponseBody(response, isExpectedBody);
+      throw error;
     } finally {
       clearTimeout(timer);
     }

@@ -115,6 +115,17 @@ test.each([
   expect(onTokenRejected).toHaveBeenCalledTimes(expected);
 });
 
+test('a 401 with any error code rejects the token', async () => {
+  const { outcome, onTokenRejected } = sendRequest(() => ({
+    status: 401,
+    body: { code: 'not_authenticated', message: 'No token.' },
+  }));
+
+  await outcome;
+
+  expect(onTokenRejected).toHaveBeenCalledTimes(1);
+});
+
 test("a proxy's 401 does not reject the token", async () => {
   const { outcome, onTokenRejected } = sendRequest(() => ({
     status: 401,

@@ -59,10 +59,14 @@ export function isUnsent({ state, mayBeBooked }) {
   return state === 'pending' && !mayBeBooked;
 }
 
+export function listBinIds({ binId, targetBinId }) {
+  return targetBinId === null ? [binId] : [binId, targetBinId];
+}
+
 /** Returns a key for each pair of bin and item whose stock `booking` changes. */
-export function listLineKeys({ tenantHost, binId, targetBinId, itemId }) {
-  const binIds = targetBinId === null ? [binId] : [binId, targetBinId];
-  return binIds.map(id => `${tenantHost}\n${id}\n${itemId}`);
+export function listLineKeys(booking) {
+  const { tenantHost, itemId } = booking;
+  return listBinIds(booking).map(id => `${tenantHost}\n${id}\n${itemId}`);
 }
 
 /** Returns the stock of the booking's item in `binId` after `booking`. */

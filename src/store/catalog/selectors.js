@@ -1,8 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { buildBinIndex, searchBins } from '../../domain/binSearch';
+import { applyBooking, listBinIds } from '../../domain/booking';
 import { sortNaturally } from '../../domain/naturalOrder';
 import { buildScanIndex, matchScan } from '../../domain/scanMatching';
+import { selectQueuedBookings } from '../outbox/selectors';
 import { selectCanCallServer, selectSession } from '../session/selectors';
 import {
   selectCurrentBinId,
@@ -88,14 +90,31 @@ export const selectScanIndex = createSelector(
     }),
 );
 
-/** Returns `[{bin, systemQty}]` for the bins that hold the item, in natural order. */
+/** Returns `[{bin, systemQty}]` for the bins that hold the item after the queued bookings. */
 export const selectItemLocations = createSelector(
-  [selectSortedBins, selectStockByBinId, (_state, itemId) => itemId],
-  (bins, stockByBinId, itemId) =>
-    bins.flatMap(bin => {
-      const systemQty = stockByBinId.get(bin.id)?.stock.quantities.get(itemId);
-      return systemQty ? [{ bin, systemQty }] : [];
-    }),
+  [
+    selectSortedBins,
+    selectStockByBinId,
+    selectQueuedBookings,
+    (_state, itemId) => itemId,
+  ],
+  (bins, stockByBinId, queuedBookings, itemId) => {
+    const changedQuantities = new Map();
+    const getQuantity = binId =>
+      changedQuantities.get(binId) ??
+      stockByBinId.get(binId)?.stock.quantities.get(itemId) ??
+      0;
+    for (const booking of queuedBookings.filter(
+      entry => entry.itemId === itemId,
+    )) {
+      for (const id of listBinIds(booking)) {
+        changedQuantities.set(id, applyBooking(getQuantity(id), id, booking));
+      }
+    }
+    return bins
+      .filter(({ id }) => getQuantity(id) !== 0)
+      .map(bin => ({ bin, systemQty: getQuantity(bin.id) }));
+  },
 );
 
 function selectDownloadProgress(state) {

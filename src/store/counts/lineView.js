@@ -29,6 +29,9 @@ export function buildLineView(
   bookingsByCountId,
 ) {
   const booking = bookingsByCountId.get(line?.countId) ?? null;
+  if (booking?.type === 'transfer') {
+    return buildLineView(itemId, null, systemQuantities, bookingsByCountId);
+  }
   if (booking !== null) {
     const { systemQty, quantity: countedQty, stockAsOf } = booking;
     const state = LINE_STATES_BY_BOOKING_STATE[booking.state];

@@ -22,6 +22,7 @@ const FINISHED_LINE_LIFETIME_MS = 12 * HOUR_MS;
 function selectFinishedLinesOfCurrentBin(state) {
   const binKey = selectCurrentBinKey(state);
   return selectFinishedLines(state)
+    .filter(({ booking }) => booking.type !== 'transfer')
     .map(({ line }) => line)
     .filter(line => getBinKey(line) === binKey);
 }

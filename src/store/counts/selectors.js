@@ -66,8 +66,9 @@ export function selectActiveItemId(state) {
   return hasRow ? itemId : null;
 }
 
-const selectAllLines = createSelector(selectCountsByBinKey, countsByBinKey =>
-  Object.values(countsByBinKey).flatMap(listLines),
+export const selectAllLines = createSelector(
+  selectCountsByBinKey,
+  countsByBinKey => Object.values(countsByBinKey).flatMap(listLines),
 );
 
 /** Returns the queued and booked lines of every user and bin, as `{line, booking}`. */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { applyBooking } from '../../domain/booking';
+import { applyBooking, listBinIds } from '../../domain/booking';
 import { selectBinStock } from '../catalog/selectors';
 import { selectQueuedBookings } from '../outbox/selectors';
 
@@ -10,7 +10,7 @@ export const selectSystemQuantities = createSelector(
   (stock, queuedBookings, binId) => {
     const quantities = new Map(stock?.quantities);
     for (const booking of queuedBookings) {
-      if (booking.binId === binId || booking.targetBinId === binId) {
+      if (listBinIds(booking).includes(binId)) {
         const systemQty = applyBooking(
           quantities.get(booking.itemId) ?? 0,
           binId,

@@ -16,8 +16,19 @@ import {
   selectTransferTarget,
 } from './transferSelectors';
 
+/**
+ * Returns the `countId` of the target's line if the transfer books a part of that count, or null.
+ * The line is kept: it shows as uncounted, and has its count again if the transfer is discarded.
+ */
+function selectReducedCountId(state, transfer) {
+  const { binId, precedingCountQty } = selectTransferTarget(state, transfer);
+  return transfer.isCountedInTarget && precedingCountQty !== null
+    ? selectStoredLine(state, transfer.itemId, binId).countId
+    : null;
+}
+
 /** Returns the transfer and the counts of its two bins, in the order of booking. */
-function buildDrafts(state, transfer) {
+function buildDrafts(state, transfer, reducedCountId) {
   const source = selectTransferSource(state, transfer);
   const target = selectTransferTarget(state, transfer);
   const buildCount = (binId, countedQty) =>
@@ -30,7 +41,7 @@ function buildDrafts(state, transfer) {
   return [
     buildCount(source.binId, source.precedingCountQty),
     buildCount(target.binId, target.precedingCountQty),
-    buildTransferDraft(state, transfer),
+    { ...buildTransferDraft(state, transfer), countId: reducedCountId },
     buildCount(target.binId, target.followingCountQty),
   ].filter(Boolean);
 }
@@ -43,22 +54,28 @@ function* queueTransfer(transfer) {
     return false;
   }
 
-  // Booking a count from before the transfer would erase the transfer. So both lines are reset in
+  // Booking a count from before the transfer would erase the transfer. So the lines are reset in
   // the transaction that stores it, which cannot delete them.
   const binIds = [binId, targetBinId];
-  const resetLines = binIds
+  const reducedCountId = selectReducedCountId(state, transfer);
+  const lines = binIds
     .flatMap(id => selectStoredLine(state, itemId, id) ?? [])
-    .map(line => ({ ...line, ...UNCOUNTED_FIELDS }));
-  const drafts = buildDrafts(state, transfer);
-  if (!(yield call(queueBookings, drafts, resetLines.map(toLineEntry)))) {
+    .map(line =>
+      line.countId === reducedCountId ? line : { ...line, ...UNCOUNTED_FIELDS },
+    );
+  const drafts = buildDrafts(state, transfer, reducedCountId);
+  if (!(yield call(queueBookings, drafts, lines.map(toLineEntry)))) {
     return false;
   }
 
-  yield put(setLines(resetLines));
+  yield put(setLines(lines));
   if (binIds.includes(selectCurrentBinId(state))) {
     yield put(clearChanges([itemId]));
   }
-  yield call(deleteLines, resetLines);
+  yield call(
+    deleteLines,
+    lines.filter(({ countId }) => countId === null),
+  );
   return true;
 }
 

@@ -1,12 +1,26 @@
-import { bookItem, countItem } from '../../../dev/testing/counting';
+import {
+  BIN_LOCKED_ERROR,
+  bookItem,
+  countItem,
+  getLastBooking,
+} from '../../../dev/testing/counting';
 import { BIN_B07, BIN_B08, BOLT, TAPE } from '../../../dev/testing/fixtures';
 import { STOCK_ROUTE } from '../../../dev/testing/routes/inventory';
 import { delayWrites } from '../../../dev/testing/storageWrites';
 import { startDevice } from '../../../dev/testing/TestDevice';
+import { DAY_MS } from '../../domain/duration';
+import { selectItemLocations } from '../catalog/selectors';
 import { selectToast } from '../feedback/selectors';
+import {
+  confirmDiscard,
+  requestDiscard,
+  retryBookings,
+} from '../outbox/actions';
+import { selectOutbox } from '../outbox/selectors';
+import { openBin } from '../preferences/slice';
 import { signOut } from '../session/slice';
 import { transferStock, undoChange } from './actions';
-import { selectLineView } from './selectors';
+import { selectCountPrompt, selectLineView } from './selectors';
 
 const TRANSFER = {
   itemId: BOLT.id,
@@ -45,6 +59,58 @@ test('after an offline transfer both lines are uncounted and show the new stock'
     { state: 'uncounted', systemQty: 106 },
     { state: 'uncounted', systemQty: 32 },
   ]);
+});
+
+test("an item's locations include a queued transfer", async () => {
+  await device.setIsOnline(false);
+
+  await device.dispatch(transferStock({ ...TRANSFER, quantity: 120 }));
+
+  expect(device.select(selectItemLocations, BOLT.id)).toEqual([
+    { bin: BIN_B08, systemQty: 140 },
+  ]);
+});
+
+describe('"Retry all" after a locked bin is unlocked', () => {
+  beforeEach(() => {
+    device.server.bookingErrors[BOLT.id] = BIN_LOCKED_ERROR;
+  });
+
+  function unlockAndRetryAll() {
+    device.server.bookingErrors = {};
+    return device.dispatch(
+      retryBookings(device.select(selectOutbox).map(({ localId }) => localId)),
+    );
+  }
+
+  test('books a count and the transfer that followed it', async () => {
+    await countItem(device, BOLT, 118);
+    await device.dispatch(transferStock(TRANSFER));
+
+    await unlockAndRetryAll();
+
+    expect(device.server.stock[BIN_B07.id][BOLT.id]).toBe(106);
+  });
+
+  test('books a transfer once if it was entered again', async () => {
+    await device.dispatch(transferStock(TRANSFER));
+    await device.dispatch(transferStock(TRANSFER));
+
+    await unlockAndRetryAll();
+
+    expect(device.server.movements).toHaveLength(1);
+  });
+
+  test('skips a count whose transfer has already been retried', async () => {
+    await countItem(device, BOLT, 118);
+    await device.dispatch(transferStock(TRANSFER));
+    device.server.bookingErrors = {};
+    await device.dispatch(retryBookings([getLastBooking(device).localId]));
+
+    await unlockAndRetryAll();
+
+    expect(device.server.movements).toMatchObject([{ type: 'transfer' }]);
+  });
 });
 
 test('a waiting transfer is not booked for the next user', async () => {
@@ -137,6 +203,57 @@ describe('a transfer of stock that was found in the open bin', () => {
     await device.dispatch(undoChange(TAPE.id));
 
     expect(device.select(selectLineView, TAPE.id).state).toBe('uncounted');
+  });
+
+  test('restores the whole count if it is rejected and discarded', async () => {
+    device.server.setHandler('POST /bookings', (request, handleRequest) => {
+      const isTransfer = request.body.lines[0].type === 'transfer';
+      device.server.bookingErrors[TAPE.id] = isTransfer && BIN_LOCKED_ERROR;
+      return handleRequest(request);
+    });
+    await countItem(device, TAPE, 5);
+    await moveTapeHere(3);
+
+    await device.dispatch(requestDiscard([getLastBooking(device).localId]));
+    await device.dispatch(confirmDiscard());
+    await device.startApp();
+
+    expect(device.select(selectLineView, TAPE.id)).toMatchObject({
+      state: 'counted',
+      countedQty: 5,
+    });
+  });
+
+  test('does not restore the count when its history expires', async () => {
+    await countItem(device, TAPE, 5);
+    await moveTapeHere(5);
+    jest.setSystemTime(Date.now() + 8 * DAY_MS);
+
+    await device.startApp();
+
+    expect(device.select(selectLineView, TAPE.id).state).toBe('uncounted');
+  });
+
+  test('does not let a restart restore an older count after a failed write', async () => {
+    const { records } = device.services.storage;
+    await countItem(device, TAPE, 4);
+    records.isFailing = true;
+    await countItem(device, TAPE, 5);
+    records.isFailing = false;
+    await moveTapeHere(5);
+
+    await device.startApp();
+
+    expect(device.select(selectLineView, TAPE.id).state).toBe('uncounted');
+  });
+
+  test('leaves no count to continue', async () => {
+    await countItem(device, TAPE, 5);
+    await moveTapeHere(5);
+
+    await device.dispatch(openBin({ binId: BIN_B07.id }));
+
+    expect(device.select(selectCountPrompt)).toBeNull();
   });
 
   test('keeps the whole count if it cannot be stored', async () => {

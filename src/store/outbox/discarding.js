@@ -1,6 +1,8 @@
-import { call, put, race, select, take } from 'redux-saga/effects';
+import { call, fork, put, race, select, take } from 'redux-saga/effects';
 
 import { fetchBookingResult } from '../../api/bookings';
+import { saveLine } from '../counts/persistence';
+import { selectAllLines } from '../counts/selectors';
 import { callApi, waitForState } from '../effects';
 import { showToast } from '../feedback/slice';
 import { selectSession } from '../session/selectors';
@@ -8,7 +10,7 @@ import { endSession } from '../session/slice';
 import { cancelDiscard, confirmDiscard } from './actions';
 import { deleteBookings, runWithOutboxLock, saveOutcomes } from './persistence';
 import { selectDiscardPrompt } from './selectors';
-import { applyResult } from './sending';
+import { applyResult, refreshChangedBins } from './sending';
 import { setDiscardPrompt } from './slice';
 
 const selectBookingsToDiscard = state =>
@@ -32,6 +34,7 @@ function* resolveUnknownOutcomes() {
       yield call(runWithOutboxLock, saveOutcomes, [
         applyResult(booking, result),
       ]);
+      yield call(refreshChangedBins, [booking]);
     } catch (error) {
       // The outcome stays unknown. After a 404 too, because the request can still arrive.
       if (error.status === null) {
@@ -66,8 +69,25 @@ function* waitForConfirmation(localIds) {
   return true;
 }
 
+// A correction of an unsent count edits only the booking, and a discard shows the line again.
+function* copyQuantitiesToLines(bookings) {
+  const quantitiesByCountId = new Map(
+    bookings
+      .filter(({ type }) => type === 'count')
+      .map(({ countId, quantity }) => [countId, quantity]),
+  );
+  for (const line of yield select(selectAllLines)) {
+    const countedQty = quantitiesByCountId.get(line.countId) ?? line.countedQty;
+    if (countedQty !== line.countedQty) {
+      yield fork(saveLine, { ...line, countedQty });
+    }
+  }
+}
+
 function* deleteConfirmedBookings() {
-  yield call(deleteBookings, yield select(selectBookingsToDiscard));
+  const bookings = yield select(selectBookingsToDiscard);
+  yield call(copyQuantitiesToLines, bookings);
+  yield call(deleteBookings, bookings);
 }
 
 export function* handleDiscardRequest({ payload: localIds }) {

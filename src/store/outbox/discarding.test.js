@@ -1,9 +1,15 @@
 import { bookItem, getLastBooking } from '../../../dev/testing/counting';
-import { BOLT } from '../../../dev/testing/fixtures';
+import { BIN_B07, BOLT } from '../../../dev/testing/fixtures';
 import { dropBookingResponses } from '../../../dev/testing/routes/bookings';
 import { startDevice } from '../../../dev/testing/TestDevice';
 import { selectLineView } from '../counts/selectors';
-import { cancelDiscard, confirmDiscard, requestDiscard } from './actions';
+import { selectSystemQty } from '../counts/stockSelectors';
+import {
+  cancelDiscard,
+  confirmDiscard,
+  correctCount,
+  requestDiscard,
+} from './actions';
 import { selectAllBookings, selectDiscardPrompt } from './selectors';
 
 let device;
@@ -39,6 +45,20 @@ test('the line of a discarded booking keeps its count', async () => {
   });
 });
 
+test('the line of a discarded booking keeps the correction that edited it', async () => {
+  await device.setIsOnline(false);
+  const { countId, localId } = await bookItem(device, BOLT, 181);
+  await device.dispatch(
+    correctCount({ countId, quantity: 118, reason: 'miscount' }),
+  );
+
+  await device.dispatch(requestDiscard([localId]));
+  await device.dispatch(confirmDiscard());
+  await device.startApp();
+
+  expect(device.select(selectLineView, BOLT.id).countedQty).toBe(118);
+});
+
 test('a booking is not sent while its discard prompt is open', async () => {
   await device.setIsOnline(false);
   await bookAndRequestDiscard();
@@ -65,6 +85,14 @@ test('a booking that the server has booked is not offered for discarding', async
 
   expect(device.select(selectDiscardPrompt)).toBeNull();
   expect(getLastBooking(device).state).toBe('booked');
+});
+
+test('the stock is refreshed when the server reports a booking as booked', async () => {
+  dropBookingResponses(device.server);
+
+  await bookAndRequestDiscard();
+
+  expect(device.select(selectSystemQty, BIN_B07.id, BOLT.id)).toBe(118);
 });
 
 test('the prompt warns if the server does not confirm a sent booking', async () => {

@@ -65,15 +65,25 @@ export const selectLatestBookingsByCountId = createSelector(
     ),
 );
 
-const selectLatestBookingsByLineKey = createSelector(
-  selectAllBookings,
-  bookings =>
-    new Map(
-      bookings.flatMap(booking =>
-        listLineKeys(booking).map(key => [key, booking]),
-      ),
-    ),
-);
+// The rejected bookings whose bin and item have a newer booking. A rejected transfer does not
+// outdate a count: it neither replaces the count nor has changed the stock.
+const selectOutdatedBookings = createSelector(selectAllBookings, bookings => {
+  const rejectionsByLineKey = new Map();
+  const outdatedBookings = new Set();
+  for (const booking of bookings) {
+    const keepsCounts = booking.type === 'transfer' && isRejected(booking);
+    for (const key of listLineKeys(booking)) {
+      const rejections = rejectionsByLineKey.get(key) ?? [];
+      rejections
+        .filter(({ type }) => type === 'transfer' || !keepsCounts)
+        .forEach(rejection => outdatedBookings.add(rejection));
+      if (isRejected(booking)) {
+        rejectionsByLineKey.set(key, [...rejections, booking]);
+      }
+    }
+  }
+  return outdatedBookings;
+});
 
 // The bookings that wait for an earlier booking of their bin and item.
 const selectBlockedBookings = createSelector(selectOutbox, outbox => {
@@ -93,15 +103,13 @@ const selectBlockedBookings = createSelector(selectOutbox, outbox => {
 /** Returns the outbox, oldest first, with the actions that each booking allows. */
 export const selectOutboxEntries = createSelector(
   selectOutbox,
-  selectLatestBookingsByLineKey,
+  selectOutdatedBookings,
   selectRetryTimes,
   selectBlockedBookings,
-  (outbox, latestBookings, retryTimes, blockedBookings) =>
+  (outbox, outdatedBookings, retryTimes, blockedBookings) =>
     outbox.map(booking => {
       const isSending = booking.state === 'sending';
-      const isOutdated =
-        isRejected(booking) &&
-        listLineKeys(booking).some(key => latestBookings.get(key) !== booking);
+      const isOutdated = outdatedBookings.has(booking);
       const needsRecount = RECOUNT_ERROR_CODES.includes(booking.error?.code);
       return {
         booking,

@@ -1,6 +1,7 @@
 import { call, delay, put, select } from 'redux-saga/effects';
 
 import { postBookings } from '../../api/bookings';
+import { listBinIds } from '../../domain/booking';
 import { SECOND_MS } from '../../domain/duration';
 import { planRetry } from '../../domain/retrySchedule';
 import { refreshBinStock } from '../catalog/slice';
@@ -8,7 +9,6 @@ import { selectIsOnline } from '../device/selectors';
 import { callApi, getServices, waitForState } from '../effects';
 import { playFeedback } from '../feedback/slice';
 import { selectToken } from '../session/selectors';
-import { expireSession } from '../session/slice';
 import { selectCurrentWarehouseId } from '../warehouses/selectors';
 import { runWithOutboxLock, saveBookings, saveOutcomes } from './persistence';
 import { selectNextBatch } from './selectors';
@@ -61,10 +61,7 @@ function* claimNextBatch() {
   return { batch, sendingBatch, token };
 }
 
-function* handleRequestError({ batch, token }, error) {
-  if (error.status === 401 && token === (yield select(selectToken))) {
-    yield put(expireSession());
-  }
+function* handleRequestError({ batch }, error) {
   const isOnline = yield select(selectIsOnline);
   const plans = batch.map(booking => planRetry(booking, error, isOnline));
   const delaysMs = new Set(
@@ -81,13 +78,9 @@ function* handleRequestError({ batch, token }, error) {
   return plans.map(plan => plan.booking);
 }
 
-function* refreshChangedBins(bookings) {
+export function* refreshChangedBins(bookings) {
   if (bookings[0].warehouseId === (yield select(selectCurrentWarehouseId))) {
-    const binIds = bookings.flatMap(({ binId, targetBinId }) => [
-      binId,
-      targetBinId ?? binId,
-    ]);
-    for (const binId of new Set(binIds)) {
+    for (const binId of new Set(bookings.flatMap(listBinIds))) {
       yield put(refreshBinStock(binId));
     }
   }
