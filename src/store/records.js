@@ -2,20 +2,38 @@ import { call, put } from 'redux-saga/effects';
 
 import { getServices } from './effects';
 import { reportError } from './feedback/slice';
+import { parseJsonOrNull } from './startup/parseJsonOrNull';
 import { splitKeys } from './storageLimits';
 
-/** Returns the values of all keys of `storage.records` that start with `keyPrefix`. */
+const DAMAGED_KEY_PREFIX = 'damaged/';
+
+/**
+ * Returns the values of all keys of `storage.records` that start with `keyPrefix`.
+ * If some are not JSON, it renames their keys and throws, so that the next call returns the rest.
+ */
 export function* readRecords(keyPrefix) {
   const { storage } = yield getServices();
   const allKeys = yield call([storage.records, 'getAllKeys']);
-  const records = [];
+  const entries = [];
   for (const keys of splitKeys(
     allKeys.filter(key => key.startsWith(keyPrefix)),
   )) {
     const jsonByKey = yield call([storage.records, 'getMany'], keys);
-    records.push(...Object.values(jsonByKey).map(json => JSON.parse(json)));
+    entries.push(...Object.entries(jsonByKey));
   }
-  return records;
+  const records = entries.map(([, json]) => parseJsonOrNull(json));
+  const damagedEntries = entries.filter((_entry, index) => !records[index]);
+  if (damagedEntries.length === 0) {
+    return records;
+  }
+
+  for (const [key, json] of damagedEntries) {
+    yield call([storage.records, 'setItem'], DAMAGED_KEY_PREFIX + key, json);
+    yield call([storage.records, 'removeItem'], key);
+  }
+  throw new Error(
+    `${damagedEntries.length} values of ${keyPrefix} are not JSON.`,
+  );
 }
 
 /**
