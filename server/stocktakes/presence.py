@@ -8,9 +8,7 @@ from django.utils import timezone
 from accounts.models import UserSession
 from inventory.models import Bin
 from messaging.live_updates import announce_status_change
-from stocktakes.models import (
-    BinPresence,
-)
+from stocktakes.models import BinPresence
 
 # Must exceed twice RENEWAL_INTERVAL_MS in src/store/binStatus/presenceSagas.js.
 PRESENCE_LIFETIME = timedelta(seconds=150)

@@ -64,7 +64,8 @@ def refresh_summaries(count: CurrentCount) -> None:
 def _calculate_summaries(
     count: CurrentCount, stock_versions: Mapping[int, int]
 ) -> list[BinSummary]:
-    is_in_bins = Q(bin_id__in=list(stock_versions))
+    # A bin whose stock is unknown has no remaining line, so its first count would complete it.
+    is_in_bins = Q(bin_id__in=list(stock_versions), bin__stock_as_of__isnull=False)
     count_rows = (
         count.filter_counts()
         .filter(is_in_bins)
@@ -99,8 +100,10 @@ def _count_remaining_lines(count: CurrentCount, is_in_bins: Q) -> dict[int, int]
     line_counts = count.filter_counts().filter(
         is_in_bins, bin=OuterRef("bin"), item=OuterRef("item")
     )
-    # The app cannot book a tracked item, which would keep its bin unfinished for good.
-    lines = BinStock.objects.filter(is_in_bins, ~Exists(line_counts), item__is_tracked=False)
+    # A tracked or archived item cannot be booked, and would keep its bin unfinished for good.
+    lines = BinStock.objects.filter(
+        is_in_bins, ~Exists(line_counts), item__is_tracked=False, item__is_archived=False
+    )
     return dict(lines.values_list("bin_id").annotate(Count("id")))
 
 

@@ -5,6 +5,7 @@ from django.db.models import F
 from django.utils import timezone
 
 from bookings.tests.helpers import backdate_bookings, build_count, build_transfer, post_lines
+from inventory.catalog_import import refresh_catalog
 from stocktakes.models import BinSummary, Stocktake
 from stocktakes.summaries import MAX_SUMMARY_AGE
 from stocktakes.tests.helpers import (
@@ -45,6 +46,34 @@ def test_tracked_item_does_not_keep_a_bin_unfinished(api_client):
     count_bin(api_client, "C-05")
 
     assert get_summary(api_client, "C-05")["remainingLineCount"] == 0
+
+
+def test_archived_item_does_not_keep_a_bin_unfinished(api_client, erp, session, warehouse):
+    erp.update_item("1002", is_archived=True)
+    refresh_catalog(session, warehouse)
+
+    book_lines(api_client, build_count())
+
+    assert get_line_counts(api_client, "B-07") == (1, 4)
+
+
+def test_bin_is_not_counted_before_its_stock_is_known(lead_client, erp):
+    erp.add_bin("W02", "Z-1")
+    erp.add_movement("Z-1", "1002", 5)
+
+    book_lines(lead_client, build_count(binId="bin-Z-1"))
+
+    assert lead_client.get("/warehouses/warehouse-W02/count").json()["countedBinCount"] == 0
+
+
+def test_first_read_of_the_stock_completes_a_counted_bin(lead_client, erp):
+    erp.add_bin("W02", "Z-1")
+    book_lines(lead_client, build_count(binId="bin-Z-1"))
+    lead_client.get("/warehouses/warehouse-W02/count")
+
+    lead_client.get("/bins/bin-Z-1/stock")
+
+    assert lead_client.get("/warehouses/warehouse-W02/count").json()["countedBinCount"] == 1
 
 
 def test_item_received_after_the_count_remains_to_count(api_client, erp):
