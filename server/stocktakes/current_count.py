@@ -27,6 +27,8 @@ class CurrentCount:
     warehouse_id: int
     started_at: datetime
     is_rolling: bool
+    # Rows after this time are left out.
+    cutoff: datetime | None
 
     def filter_bins(self) -> QuerySet[Bin]:
         return Bin.objects.filter(warehouse_id=self.warehouse_id, is_archived=False)
@@ -45,7 +47,7 @@ class CurrentCount:
 
     def filter_confirmations(self) -> QuerySet[EmptyBinConfirmation]:
         return EmptyBinConfirmation.objects.filter(
-            bin__warehouse_id=self.warehouse_id, as_of__gte=self.started_at
+            self._build_period_condition("as_of"), bin__warehouse_id=self.warehouse_id
         )
 
     def filter_open_recounts(self) -> QuerySet[RecountRequest]:
@@ -60,17 +62,21 @@ class CurrentCount:
 
     def _filter_booked(self) -> QuerySet[Booking]:
         return Booking.objects.filter(
+            self._build_period_condition("submitted_at"),
             bin__warehouse_id=self.warehouse_id,
             state=BookingState.BOOKED,
-            submitted_at__gte=self.started_at,
         )
 
+    def _build_period_condition(self, time_field: str) -> Q:
+        if self.cutoff is None:
+            return Q(**{f"{time_field}__gte": self.started_at})
+        return Q(**{f"{time_field}__range": (self.started_at, self.cutoff)})
 
-def get_current_count(warehouse_id: int, time: datetime | None = None) -> CurrentCount:
-    """Return the count that is current at `time`, by default now."""
-    time = time or timezone.now()
+
+def get_current_count(warehouse_id: int, cutoff: datetime | None = None) -> CurrentCount:
+    """Return the current count or, with `cutoff`, the count as it was at that time."""
+    time = cutoff or timezone.now()
     stocktakes = Stocktake.objects.filter(warehouse_id=warehouse_id, started_at__lte=time)
     stocktake = stocktakes.order_by("started_at").last()
-    if stocktake is None:
-        return CurrentCount(warehouse_id, time - DEFAULT_COUNT_PERIOD, is_rolling=True)
-    return CurrentCount(warehouse_id, stocktake.started_at, is_rolling=False)
+    started_at = stocktake.started_at if stocktake else time - DEFAULT_COUNT_PERIOD
+    return CurrentCount(warehouse_id, started_at, is_rolling=stocktake is None, cutoff=cutoff)

@@ -16,6 +16,7 @@ from bookings.models import Booking
 from bookings.tests.helpers import build_correction, build_count, build_transfer
 from core.tests.helpers import get_error
 from inventory.models import Item
+from stocktakes.models import Stocktake
 from stocktakes.tasks import create_report
 from stocktakes.tests.helpers import (
     book_lines,
@@ -80,11 +81,13 @@ def test_german_report_has_semicolons_and_decimal_commas(api_client, get_mail):
     assert (header[6], row[6]) == ("Differenz", "-2,5")
 
 
-def test_times_carry_the_zone(api_client, get_mail):
-    book_lines(api_client, build_count())
-    Booking.objects.update(submitted_at=datetime(2100, 1, 8, 7, 30, tzinfo=UTC))
+def test_times_carry_the_zone(lead_client, get_mail):
+    start_count(lead_client)
+    book_lines(lead_client, build_count())
+    Stocktake.objects.update(started_at=datetime(2020, 1, 8, tzinfo=UTC))
+    Booking.objects.update(submitted_at=datetime(2020, 1, 8, 7, 30, tzinfo=UTC))
 
-    assert read_rows(get_mail(utcOffsetMinutes=60))[1][10] == "2100-01-08 08:30:00+01:00"
+    assert read_rows(get_mail(utcOffsetMinutes=60))[1][10] == "2020-01-08 08:30:00+01:00"
 
 
 def test_item_number_keeps_its_leading_zeros(api_client, get_mail):
@@ -141,6 +144,18 @@ def test_report_covers_the_count_that_was_current_at_the_request(lead_client, ma
     create_report(*enqueue_report.call_args.args[0])
 
     assert len(read_rows(mailoutbox[0])[1:]) == 1
+
+
+def test_delayed_report_has_no_row_of_the_next_count(lead_client, mailoutbox):
+    with patch.object(create_report, "apply_async") as enqueue_report:
+        request_report(lead_client)
+    start_count(lead_client)
+    book_lines(lead_client, build_count())
+    confirm_empty_bin(lead_client)
+
+    create_report(*enqueue_report.call_args.args[0])
+
+    assert read_rows(mailoutbox[0])[1:] == []
 
 
 def test_failed_mail_is_retried(lead_client):
