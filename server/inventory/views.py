@@ -12,7 +12,7 @@ from core.validation import parse_query
 from core.views import LargeResponseView
 from erp.errors import UnavailableError
 from inventory.access import get_permitted_bin, get_permitted_warehouse
-from inventory.bins import refresh_stale_bins
+from inventory.bins import get_catalog, refresh_stale_bins
 from inventory.catalog_pages import get_catalog_page
 from inventory.representations import represent_bins, represent_stock_lines
 from inventory.search import search_items
@@ -26,6 +26,7 @@ from inventory.serializers import (
     WarehouseSerializer,
 )
 from inventory.stock import import_bin_stock
+from inventory.tasks import mark_catalog_active
 
 
 class WarehouseListView(APIView):
@@ -50,6 +51,7 @@ class BinListView(LargeResponseView):
         """List the bins of a warehouse."""
         warehouse = get_permitted_warehouse(request.user, warehouse_id)
         refresh_stale_bins(request.auth, [warehouse])
+        mark_catalog_active(get_catalog(warehouse), is_new_download=False)
         bins = warehouse.bins.filter(is_archived=False).order_by("code")
         return Response(represent_bins(warehouse, bins))
 

@@ -5,7 +5,7 @@ import pytest
     ("url", "max_query_count"),
     [
         ("/warehouses", 12),
-        ("/warehouses/warehouse-W01/bins", 4),
+        ("/warehouses/warehouse-W01/bins", 7),
         ("/warehouses/warehouse-W01/catalog", 18),
         ("/bins/bin-B-07/stock", 17),
         ("/items?q=bolt&binId=bin-B-07", 7),

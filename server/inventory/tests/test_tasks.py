@@ -34,6 +34,12 @@ def test_repeated_requests_enqueue_one_import(catalog_client, warehouse, enqueue
     assert enqueued_warehouse_ids == [warehouse.id]
 
 
+def test_listing_the_bins_enqueues_an_import(api_client, warehouse, enqueued_warehouse_ids):
+    api_client.get(f"/warehouses/{warehouse.erp_id}/bins")
+
+    assert enqueued_warehouse_ids == [warehouse.id]
+
+
 def test_first_import_is_enqueued_again_if_it_did_not_finish(
     catalog_client, enqueued_warehouse_ids
 ):
