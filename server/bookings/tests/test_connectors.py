@@ -3,6 +3,7 @@
 import pytest
 from django.utils import timezone
 
+from bookings.models import Booking
 from bookings.tests.helpers import (
     build_correction,
     build_count,
@@ -52,6 +53,26 @@ def test_line_whose_response_was_dropped_is_booked_once(
 
     assert get_outcomes(post_lines(api_client, line)) == ["booked"]
     assert harness.count_movements(item_id) == initial_movement_count + 1
+
+
+@pytest.mark.parametrize(
+    ("booking_type", "expected_outcome"),
+    [("count", "stock_moved"), ("correction", "superseded"), ("transfer", "booked")],
+)
+def test_line_that_a_restored_backup_lacks_is_not_booked_again(
+    api_client, harness, line_fields, item_id, other_bin_id, booking_type, expected_outcome
+):
+    line = {
+        "count": build_count(**line_fields),
+        "correction": build_correction(20, 18, **line_fields),
+        "transfer": build_transfer(targetBinId=other_bin_id, **line_fields),
+    }[booking_type]
+    assert get_outcomes(post_lines(api_client, line)) == ["booked"]
+    movement_count = harness.count_movements(item_id)
+    Booking.objects.filter(local_id=line["localId"]).delete()
+
+    assert get_outcomes(post_lines(api_client, line)) == [expected_outcome]
+    assert harness.count_movements(item_id) == movement_count
 
 
 def test_count_does_not_erase_a_pick(api_client, harness, line_fields, bin_id, item_id):
