@@ -26,7 +26,7 @@ class LoginView(APIView):
         """Check the credentials against the tenant's ERP and start a session of 12 hours."""
         fields = parse_body(request, LoginSerializer)
         session = start_session(**fields)
-        return Response(SessionSerializer(session).data, headers={"Cache-Control": "no-store"})
+        return Response(SessionSerializer(session).data)
 
 
 class LogoutView(APIView):

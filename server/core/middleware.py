@@ -1,10 +1,19 @@
 from http import HTTPStatus
 
-from django.http import HttpRequest, JsonResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.utils.cache import patch_cache_control
 from django.utils.deprecation import MiddlewareMixin
 
 from core.error_handlers import build_error_response
 from core.text import is_storable_text
+
+
+class NoStoreMiddleware(MiddlewareMixin):
+    """Keeps responses out of a phone's HTTP cache, which could otherwise serve outdated stock."""
+
+    def process_response(self, request: HttpRequest, response: HttpResponse) -> HttpResponse:
+        patch_cache_control(response, no_store=True)
+        return response
 
 
 class RequestValidationMiddleware(MiddlewareMixin):
