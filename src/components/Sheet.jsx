@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Animated, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,7 @@ const SLIDE_RANGE = { inputRange: [0, 1], outputRange: [64, 0] };
 /**
  * A bottom sheet, centered on tablets. Pass it to the `sheet` prop of `Screen`.
  * Its content scrolls, while its buttons stay in view. `closeLabel` adds one that calls `onClose`.
+ * `isScrolledToEnd` keeps the last child in view when the content grows or the keyboard opens.
  */
 export function Sheet({
   title,
@@ -26,6 +28,7 @@ export function Sheet({
   secondaryAction,
   primaryAction,
   isFullScreen = false,
+  isScrolledToEnd = false,
   children,
   ...overlayProps
 }) {
@@ -34,6 +37,13 @@ export function Sheet({
   const { isHandheld, isTablet } = useLayout();
   const translateY = useEntranceAnimation().interpolate(SLIDE_RANGE);
   const padding = isHandheld ? spacing.md : spacing.lg;
+  const scrollViewRef = useRef(null);
+
+  function handleResize() {
+    if (isScrolledToEnd) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   return (
     <Overlay
@@ -54,6 +64,9 @@ export function Sheet({
         ]}
       >
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={handleResize}
+          onContentSizeChange={handleResize}
           keyboardShouldPersistTaps="always"
           contentContainerStyle={[styles.content, { padding }]}
         >

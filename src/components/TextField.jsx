@@ -40,6 +40,7 @@ export function TextField({
           styles.box,
           isFocused && styles.focusedBox,
           error && styles.invalidBox,
+          error && isFocused && styles.focusedInvalidBox,
         ]}
       >
         {icon && <Icon name={icon} color="textSecondary" />}
@@ -86,6 +87,7 @@ const useStyles = createStyleHook(colors => ({
     boxShadow: `0 0 0 1px ${colors.primary}`,
   },
   invalidBox: { borderColor: colors.error },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.error}` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -36,10 +36,11 @@ export function CorrectionSheet({
   const newQty = hasStockMoved
     ? addQuantities(currentQty, difference)
     : form.quantity;
+  const isNoteInvalid = findNoteError(form) !== null;
 
   function submitForm() {
     setIsSubmitted(true);
-    if (findNoteError(form) !== null) {
+    if (isNoteInvalid) {
       noteRef.current.focus();
     } else if (form.reason !== null) {
       onSubmit();
@@ -49,6 +50,7 @@ export function CorrectionSheet({
   return (
     <Sheet
       title={t('corrections.sheetTitle')}
+      isScrolledToEnd={isNoteInvalid}
       onClose={onClose}
       closeLabel={t('common.cancel')}
       primaryAction={
