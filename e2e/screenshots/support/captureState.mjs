@@ -8,7 +8,7 @@ import {
   waitForLayout,
 } from './pageScripts.mjs';
 
-const VIEWPORTS = {
+export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   handheld: { width: 320, height: 533 },
   'tablet-landscape': { width: 1280, height: 800 },

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { QuantityTile } from '../../../components/quantity/QuantityTile';
+import {
+  MIN_TILE_WIDTH,
+  QuantityTile,
+} from '../../../components/quantity/QuantityTile';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useLayout } from '../../../hooks/useLayout';
@@ -32,7 +35,10 @@ export const LineRow = memo(function LineRow({ item, isActive }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
-  const { isTablet } = useLayout();
+  const { isHandheld, isTablet } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  // With enlarged text, the tile needs the row's full height.
+  const isTileBelowDescription = isHandheld && fontScale <= 1;
   const height = useLineRowHeight();
   const line = useLineView(item);
   const label = useLineLabel(item, line);
@@ -52,9 +58,12 @@ export const LineRow = memo(function LineRow({ item, isActive }) {
         onPress={() => dispatch(activateLine(item.id))}
         style={styles.texts}
       >
-        <Text variant="bodyBold" numberOfLines={1}>
-          {item.description}
-        </Text>
+        <View style={isTileBelowDescription && styles.fullWidthDescription}>
+          {/* Descriptions in one bin often differ only in a size at their end. */}
+          <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
+            {item.description}
+          </Text>
+        </View>
         <LineDetails item={item} line={line} />
         <View style={styles.status}>
           <LineBadge item={item} line={line} />
@@ -64,9 +73,16 @@ export const LineRow = memo(function LineRow({ item, isActive }) {
       <Touchable
         aria-label={t('stockTake.enterCount', { number: item.number })}
         onPress={editCount}
-        style={styles.quantity}
+        style={[
+          styles.quantity,
+          isTileBelowDescription && styles.bottomAligned,
+        ]}
       >
-        <QuantityTile quantity={line.countedQty} unit={item.unit} />
+        <QuantityTile
+          quantity={line.countedQty}
+          unit={item.unit}
+          isCompact={isTileBelowDescription}
+        />
       </Touchable>
     </LineCard>
   );
@@ -75,6 +91,7 @@ export const LineRow = memo(function LineRow({ item, isActive }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   texts: { flex: 1, justifyContent: 'center', paddingLeft: spacing.md },
+  fullWidthDescription: { marginRight: -(MIN_TILE_WIDTH + spacing.sm) },
   status: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,5 +102,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
+  },
+  bottomAligned: {
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.sm,
   },
 });
