@@ -8,7 +8,11 @@ import {
   GREASE,
   TAPE,
 } from '../../../dev/testing/fixtures';
-import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import {
+  pressButton,
+  renderApp,
+  WINDOW_SIZES,
+} from '../../../dev/testing/renderApp';
 import { scanCode } from '../../../dev/testing/scanner';
 import {
   createServerWithLargeBin,
@@ -17,8 +21,8 @@ import {
 } from '../../../dev/testing/stockTake';
 import { startDevice } from '../../../dev/testing/TestDevice';
 
-async function openReview(device) {
-  await renderApp(device);
+async function openReview(device, windowSize) {
+  await renderApp(device, windowSize);
   await pressButton(/^Bulk book/);
 }
 
@@ -133,6 +137,37 @@ describe('a large difference', () => {
     expect(device.server.movements).toMatchObject([{ quantity: 5 }]);
   });
 });
+
+describe.each([
+  { layout: 'handheld', visibleLineCount: 1 },
+  { layout: 'phone', visibleLineCount: 3 },
+])(
+  'on a $layout, the note about skipped lines',
+  ({ layout, visibleLineCount }) => {
+    const NOTE = '1 uncounted line is skipped. It is listed at the end.';
+
+    async function openReviewWithSkippedLine(countedLineCount) {
+      const server = createServerWithLargeBin(countedLineCount + 1);
+      const device = await startDevice({ server });
+      for (const item of server.items.slice(1)) {
+        await countItem(device, item, 1);
+      }
+      await openReview(device, WINDOW_SIZES[layout]);
+    }
+
+    test('is shown above a long table', async () => {
+      await openReviewWithSkippedLine(visibleLineCount + 1);
+
+      expect(screen.getByText(NOTE)).toBeVisible();
+    });
+
+    test('is omitted above a short table', async () => {
+      await openReviewWithSkippedLine(visibleLineCount);
+
+      expect(screen.queryByText(NOTE)).toBeNull();
+    });
+  },
+);
 
 test('more than 200 lines get a note about batches', async () => {
   const device = await startDevice({ server: createServerWithLargeBin(201) });

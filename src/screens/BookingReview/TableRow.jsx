@@ -69,7 +69,12 @@ const useStyles = createStyleHook(colors => ({
   },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
   shaded: { backgroundColor: colors.surfaceVariant },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+  },
   cell: { alignItems: 'flex-end', paddingLeft: spacing.xs },
   stackedCell: { minWidth: '33%', paddingLeft: spacing.md },
   fill: { flex: 1 },
