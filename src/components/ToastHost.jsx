@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
@@ -9,7 +9,6 @@ import { useSelector } from 'react-redux';
 import { useLayout } from '../hooks/useLayout';
 import { selectToast } from '../store/feedback/selectors';
 import {
-  createStyleHook,
   getContainerColor,
   radii,
   shadows,
@@ -29,9 +28,9 @@ const TONE_ICONS = {
 };
 
 function ToastCard({ tone, icon = TONE_ICONS[tone], text, detail, onPress }) {
-  const styles = useStyles();
+  const colors = useColors();
   const { isHandheld } = useLayout();
-  const backgroundColor = getContainerColor(useColors(), tone);
+  const backgroundColor = getContainerColor(colors, tone);
 
   return (
     <Touchable
@@ -40,7 +39,7 @@ function ToastCard({ tone, icon = TONE_ICONS[tone], text, detail, onPress }) {
       style={[
         styles.toast,
         isHandheld && styles.belowTitleBar,
-        { backgroundColor },
+        { backgroundColor, borderColor: colors[tone] },
       ]}
     >
       <Icon name={icon} color={tone} />
@@ -103,7 +102,7 @@ export function ToastHost() {
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -113,10 +112,9 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
   belowTitleBar: { marginTop: sizes.mainControl },
   texts: { flex: 1 },
-}));
+});

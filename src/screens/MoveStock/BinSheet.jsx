@@ -67,6 +67,8 @@ const useStyles = createStyleHook(colors => ({
     maxWidth: sizes.formWidth,
     marginTop: spacing.xl,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
