@@ -88,7 +88,9 @@ export function StockList({ binId, binRow, onSelect }) {
             text={t('moveStock.noMatchText')}
           />
         ) : (
-          <NoStock binId={binId} />
+          <View style={styles.noStock}>
+            <NoStock binId={binId} />
+          </View>
         )
       }
     />
@@ -98,5 +100,7 @@ export function StockList({ binId, binRow, onSelect }) {
 const styles = StyleSheet.create({
   list: { paddingTop: 0 },
   header: { paddingBottom: spacing.sm },
+  // NoStock has its own padding.
+  noStock: { marginHorizontal: -spacing.md },
   badge: { flexDirection: 'row', paddingTop: spacing.xs },
 });

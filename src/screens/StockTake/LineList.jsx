@@ -73,6 +73,7 @@ export function LineList({ filter, emptyState }) {
         contentStyles.list,
         styles.content,
         isHandheld && styles.narrowContent,
+        itemIds.length === 0 && styles.emptyContent,
       ]}
     />
   );
@@ -103,4 +104,6 @@ function usePullToRefresh() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: LINE_GAP, paddingBottom: 0 },
   narrowContent: { paddingHorizontal: spacing.sm },
+  // The empty states have their own padding.
+  emptyContent: { paddingTop: 0, paddingHorizontal: 0 },
 });
