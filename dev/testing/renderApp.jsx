@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { App } from '../../src/App';
 import { FakeCamera } from '../services/FakeCamera';
@@ -19,11 +19,21 @@ export function setWindowSize(size) {
   act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
+export async function setAppState(appState) {
+  const listeners = AppState.addEventListener.mock.calls.filter(
+    ([type]) => type === 'change',
+  );
+  await act(async () =>
+    listeners.forEach(([, listener]) => listener(appState)),
+  );
+}
+
 /** Restarts a `TestDevice` as the whole app, which continues from what the device has stored. */
 export async function renderApp(device, windowSize = WINDOW_SIZES.phone) {
   device.store?.stopSagas();
   device.services.camera ??= new FakeCamera();
   setWindowSize(windowSize);
+  AppState.addEventListener.mockClear();
   render(<App services={device.services} config={device.config} />);
   await advanceTime(0);
 }

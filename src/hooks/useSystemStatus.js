@@ -9,9 +9,12 @@ export function useSystemStatus() {
   const dispatch = useDispatch();
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      dispatch(setIsForeground(appState !== 'background')),
-    );
+    const subscription = AppState.addEventListener('change', appState => {
+      // iOS reports 'inactive' on the way to the background, which is no return to the app.
+      if (appState !== 'inactive') {
+        dispatch(setIsForeground(appState !== 'background'));
+      }
+    });
     return () => subscription.remove();
   }, [dispatch]);
 

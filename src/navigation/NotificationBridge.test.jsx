@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { WAREHOUSES } from '../../dev/testing/fixtures';
 import {
   advanceTime,
   openMenuEntry,
   renderApp,
+  setAppState,
 } from '../../dev/testing/renderApp';
 import { publishMessage } from '../../dev/testing/routes/messaging';
 import { startDevice } from '../../dev/testing/TestDevice';
@@ -13,22 +13,12 @@ import { startDevice } from '../../dev/testing/TestDevice';
 let device;
 let notifications;
 
-async function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(
-    ([type]) => type === 'change',
-  );
-  await act(async () =>
-    listeners.forEach(([, listener]) => listener(appState)),
-  );
-}
-
 async function receiveMessage(fields) {
   await act(async () => publishMessage(device.server, fields));
   await advanceTime(0);
 }
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   device = await startDevice();
   notifications = device.services.notifications;
   jest.spyOn(notifications, 'requestPermission');
